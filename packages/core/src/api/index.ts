@@ -1,0 +1,3 @@
+export * from './accountSchemas';
+export * from './syncSchemas';
+export { fromWire, toWire } from './wire';

@@ -1,0 +1,3 @@
+export * from './logo';
+export * from './palettes';
+export * from './scales';

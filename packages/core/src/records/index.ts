@@ -1,0 +1,7 @@
+export { createRecord, editRecord, lastEditedAt, type Author } from './edit';
+export * from './fieldSchemas';
+export { RECORD_KINDS } from './kinds';
+export { LIMITS } from './limits';
+export { mergeRecords, sameVersion } from './merge';
+export { shownNotes } from './notes';
+export type * from './types';

@@ -1,0 +1,3 @@
+export * from './fold';
+export * from './measure';
+export * from './phrases';

@@ -1,0 +1,35 @@
+import { twoDigits } from './lengths';
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** The day on which an instant falls in the device's time zone, as YYYY-MM-DD. */
+export function localDay(instant: number): string {
+  const date = new Date(instant);
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}
+
+/** The pieces of a YYYY-MM-DD day, the same in every time zone. */
+export function dayParts(day: string) {
+  const date = new Date(`${day}T00:00:00Z`);
+  return {
+    weekday: WEEKDAYS[date.getUTCDay()] ?? '',
+    dayOfMonth: date.getUTCDate(),
+    month: MONTHS[date.getUTCMonth()] ?? '',
+    year: date.getUTCFullYear(),
+  };
+}
+
+/** "Fri 8 Jan 2027" */
+export function formatDay(day: string): string {
+  const { weekday, dayOfMonth, month, year } = dayParts(day);
+  return `${weekday} ${dayOfMonth} ${month} ${year}`;
+}
+
+/** "today at 20:45" or "Fri 8 Jan 2027 at 20:45", in the device's time zone. */
+export function formatMoment(instant: number, now: number): string {
+  const date = new Date(instant);
+  const day = localDay(instant);
+  const clock = `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+  return `${day === localDay(now) ? 'today' : formatDay(day)} at ${clock}`;
+}
