@@ -1,0 +1,110 @@
+import type { SongSummary } from '../library';
+import type { BreakItem, SetlistFields, SongItem } from '../records';
+import { visibleItems, type SongsById } from './visibleOrder';
+
+/** A song listed twice counts twice, and an untimed one counts as no time. */
+export interface Totals {
+  songCount: number;
+  musicSec: number;
+  untimedCount: number;
+}
+
+export interface PlannedSong {
+  type: 'song';
+  item: SongItem;
+  song: SongSummary;
+  /** Counted from 1 through the whole show. */
+  number: number;
+  setNumber: number;
+  /** Seconds into the show. */
+  startSec: number;
+}
+
+export interface PlannedBreak {
+  type: 'break';
+  item: BreakItem;
+  /** Null for a break at the end, which starts no set. */
+  nextSetNumber: number | null;
+  startSec: number;
+}
+
+export type PlanEntry = PlannedSong | PlannedBreak;
+
+export interface PlannedSet {
+  number: number;
+  songs: PlannedSong[];
+  totals: Totals;
+  startSec: number;
+  /** The music and the gaps between its songs. This is what the target measures. */
+  lengthSec: number;
+  targetSec: number | null;
+}
+
+export interface ShowPlan {
+  entries: PlanEntry[];
+  songs: PlannedSong[];
+  sets: PlannedSet[];
+  totals: Totals;
+  /** From the first note to the last, gaps and breaks included. */
+  showSec: number;
+}
+
+export type PlanFields = Pick<SetlistFields, 'items' | 'gapSec' | 'setTargetSec'>;
+
+const endOf = ({ startSec, song }: PlannedSong) => startSec + (song.durationSec ?? 0);
+
+const totalsOf = (songs: PlannedSong[]): Totals => ({
+  songCount: songs.length,
+  musicSec: songs.reduce((sum, { song }) => sum + (song.durationSec ?? 0), 0),
+  untimedCount: songs.filter(({ song }) => song.durationSec === null).length,
+});
+
+/** What a setlist shows, counts and plays: its visible items, split into sets and timed. */
+export function planShow(setlist: PlanFields, library: SongsById): ShowPlan {
+  const items = visibleItems(setlist.items, library);
+  const entries: PlanEntry[] = [];
+  const songs: PlannedSong[] = [];
+  const sets: Omit<PlannedSet, 'totals'>[] = [];
+  let showSec = 0;
+
+  for (const item of items) {
+    if (item.type === 'break') {
+      const nextSetNumber = item === items.at(-1) ? null : sets.length + 1;
+      entries.push({ type: 'break', item, nextSetNumber, startSec: showSec });
+      continue;
+    }
+    const song = library.get(item.songId);
+    if (!song) continue;
+
+    const previous = entries.at(-1);
+    const pauseSec = previous?.type === 'song' ? setlist.gapSec : previous?.item.breakSec;
+    const startSec = showSec + (pauseSec ?? 0);
+    let set = sets.at(-1);
+    if (!set || previous?.type === 'break') {
+      const ownTarget = previous?.type === 'break' ? previous.item.setTargetSec : null;
+      // A target of 0 frees one set from the setlist's target.
+      const targetSec = (ownTarget ?? setlist.setTargetSec) || null;
+      set = { number: sets.length + 1, songs: [], startSec, lengthSec: 0, targetSec };
+      sets.push(set);
+    }
+
+    const number = songs.length + 1;
+    const planned: PlannedSong = { type: 'song', item, song, number, setNumber: set.number, startSec };
+    entries.push(planned);
+    songs.push(planned);
+    set.songs.push(planned);
+    showSec = endOf(planned);
+    set.lengthSec = showSec - set.startSec;
+  }
+
+  return {
+    entries,
+    songs,
+    sets: sets.map((set) => ({ ...set, totals: totalsOf(set.songs) })),
+    totals: totalsOf(songs),
+    showSec,
+  };
+}
+
+/** Each song of the show once, in the order first played. */
+export const distinctSongs = (plan: ShowPlan) => [...new Set(plan.songs.map(({ song }) => song))];
