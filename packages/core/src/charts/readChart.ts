@@ -1,0 +1,73 @@
+import { capoLabel, chordMove, parseKey, soundingKey, type Transposition } from '../chords';
+import { commentSpans, gridSpans, showBracket, type Bracket, type ChordReading } from './chordText';
+import { parseChart } from './parse';
+import type { Chart, ChartLine, Segment, WrittenChart, WrittenLine } from './types';
+import { withoutChords } from './withoutChords';
+import { keyFromChords, notationOf, writtenCapo, writtenKey } from './written';
+
+/** A missing or null `key` or `capo` is taken from the text. */
+export interface ChartOptions extends Partial<Transposition> {
+  showChords?: boolean;
+}
+
+function chordReading(chart: WrittenChart, value: Transposition): ChordReading {
+  const capoInText = writtenCapo(chart) ?? 0;
+  // New shapes are spelt in their own key, so a song that names none borrows the one its chords suggest.
+  const needsKey = value.key === null && Boolean(value.capo) && value.capo !== capoInText;
+  const spelt = needsKey ? { ...value, key: keyFromChords(chart), pickedKey: null } : value;
+  return { notation: notationOf(chart), move: chordMove(spelt, capoInText) };
+}
+
+function showLines(chart: WrittenChart, value: Transposition): ChartLine[] {
+  const reading = chordReading(chart, value);
+  // A song repeats a handful of chords, so each is read and moved once.
+  const brackets = new Map<string, Bracket>();
+
+  function showSegment(segment: Segment): Segment {
+    if (segment.above === null) return segment;
+    let bracket = brackets.get(segment.above);
+    if (!bracket) brackets.set(segment.above, (bracket = showBracket(segment.above, reading)));
+    return { above: bracket.above, isCue: bracket.isCue, text: segment.text };
+  }
+
+  function showLine(line: WrittenLine): ChartLine {
+    const { inChorus } = line;
+    switch (line.kind) {
+      case 'lyric':
+        return { kind: 'lyric', inChorus, segments: line.segments.map(showSegment) };
+      case 'comment':
+        return { kind: 'comment', inChorus, spans: commentSpans(line.text, reading) };
+      case 'grid':
+        return { kind: 'grid', inChorus, spans: gridSpans(line.text, reading) };
+      case 'keyChange': {
+        const heard: ChordReading = { notation: 'letters', move: chordMove({ ...value, capo: 0 }, 0) };
+        const { above } = showBracket(parseKey(line.text, reading.notation) ?? line.text, heard);
+        return { kind: 'comment', inChorus, spans: [{ text: `Key: ${above}`, isChord: false }] };
+      }
+      case 'blank':
+        return line;
+      default:
+        return { kind: line.kind, inChorus, text: line.text };
+    }
+  }
+
+  return chart.lines.map(showLine);
+}
+
+/** A song's text as it is to be drawn. It never throws and never drops a sung word. */
+export function readChart(lyrics: string, options: ChartOptions = {}): Chart {
+  const chart = parseChart(lyrics);
+  const value: Transposition = {
+    key: options.key ?? writtenKey(chart),
+    transpose: options.transpose ?? 0,
+    pickedKey: options.pickedKey ?? null,
+    capo: options.capo ?? writtenCapo(chart),
+  };
+  const lines = showLines(chart, value);
+  return {
+    header: chart.header,
+    soundingKey: soundingKey(value),
+    capoLabel: options.showChords === false ? null : capoLabel(value),
+    lines: options.showChords === false ? withoutChords(lines) : lines,
+  };
+}
