@@ -18,6 +18,22 @@ function chordReading(chart: WrittenChart, value: Transposition): ChordReading {
   return { notation: notationOf(chart), move: chordMove(spelt, capoInText) };
 }
 
+/** Keeps an endless tab in pieces that can be drawn as they come near. */
+const LONGEST_STAVE = 4000;
+
+/** A tab's strings become one line of several rows, so that they slide sideways together. */
+function joinStaves(lines: ChartLine[]): ChartLine[] {
+  let stave: { text: string } | null = null;
+  return lines.filter((line) => {
+    if (line.kind === 'tab' && stave && stave.text.length < LONGEST_STAVE) {
+      stave.text += `\n${line.text}`;
+      return false;
+    }
+    stave = line.kind === 'tab' ? line : null;
+    return true;
+  });
+}
+
 function showLines(chart: WrittenChart, value: Transposition): ChartLine[] {
   const reading = chordReading(chart, value);
   // A song repeats a handful of chords, so each is read and moved once.
@@ -51,7 +67,7 @@ function showLines(chart: WrittenChart, value: Transposition): ChartLine[] {
     }
   }
 
-  return chart.lines.map(showLine);
+  return joinStaves(chart.lines.map(showLine));
 }
 
 /** A song's text as it is to be drawn. It never throws and never drops a sung word. */

@@ -10,6 +10,12 @@ export function lineText(line: ChartLine): string {
   return 'text' in line ? line.text : '';
 }
 
+/** A line with its chords in brackets, for when they cannot be drawn above it. */
+export function plainText(line: ChartLine): string {
+  if (line.kind !== 'lyric') return lineText(line);
+  return line.segments.map(({ above, text }) => (above === null ? text : `[${above}]${text}`)).join('');
+}
+
 /** The song's fields that a screen shows above the chart by itself. */
 export type ShownFields = Partial<Pick<SongFields, 'title' | 'artist' | 'tempoBpm' | 'durationSec'>>;
 

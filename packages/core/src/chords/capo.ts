@@ -1,6 +1,7 @@
+import { LIMITS } from '../records/limits';
 import { keyName, keyOf, usualKey } from './keys';
 import { pitchOf } from './notes';
-import { soundingKey, type Transposition } from './transposing';
+import { soundingKey, type Transposition, type TranspositionChoice } from './transposing';
 
 /** The keys whose chords ring on a guitar's open strings, the most loved first. */
 const OPEN_SHAPES = { major: ['G', 'C', 'D', 'A', 'E'], minor: ['Em', 'Am', 'Dm'] };
@@ -17,6 +18,26 @@ export function capoLabel(value: Transposition): string | null {
   if (!value.capo) return null;
   const shapes = shapesKey(value);
   return shapes === null ? `Capo ${value.capo}` : `Capo ${value.capo}, ${shapes} shapes`;
+}
+
+export const NO_CAPO = 'No capo';
+
+export function capoHint(value: Transposition): string {
+  const sounding = soundingKey(value);
+  return `The chart shows the shapes to play. The song still sounds ${sounding ? `in ${sounding}` : 'the same'}.`;
+}
+
+/** Every fret, with the shapes that it leads to. */
+export function capoChoices(value: Transposition): TranspositionChoice[] {
+  return Array.from({ length: LIMITS.capo.max + 1 }, (_, capo) => {
+    const shapes = shapesKey({ ...value, capo });
+    return {
+      name: capo === 0 ? 'None' : String(capo),
+      hint: shapes && `${shapes} shapes`,
+      isCurrent: capo === (value.capo ?? 0),
+      change: { capo },
+    };
+  });
 }
 
 export interface CapoSuggestion {

@@ -55,15 +55,15 @@ export function soundingKey(value: Transposition): string | null {
 }
 
 /** "+2", "−3" or "0" */
-export const offsetLabel = (offset: number) => (offset > 0 ? `+${offset}` : offset < 0 ? `−${-offset}` : '0');
+const offsetLabel = (offset: number) => (offset > 0 ? `+${offset}` : offset < 0 ? `−${-offset}` : '0');
 
 export const isTransposed = (value: Transposition) =>
   value.transpose !== 0 || soundingKey(value) !== value.key;
 
-/** "G → A (+2)", "G (0)", or the offset alone for a song with no key. */
+/** "G → A (+2)", "G (0)" or "No key (−1)" */
 export function transpositionLabel(value: Transposition): string {
   const offset = offsetLabel(value.transpose);
-  if (value.key === null) return offset;
+  if (value.key === null) return `No key (${offset})`;
   return isTransposed(value)
     ? `${value.key} → ${soundingKey(value)} (${offset})`
     : `${value.key} (${offset})`;
@@ -109,17 +109,29 @@ export function betterSpelling(value: Transposition): string | null {
   return disagrees && !value.capo ? name : null;
 }
 
-export interface KeyChoice {
+/** One tile of the key or capo picker. */
+export interface TranspositionChoice {
   name: string;
-  change: KeyChange;
+  hint: string | null;
   isCurrent: boolean;
+  change: TranspositionChange;
 }
 
 /** The keys that a song can be moved to by name, rising from C. */
-export function keyChoices(value: Transposition): KeyChoice[] {
+export function keyChoices(value: Transposition): TranspositionChoice[] {
   if (value.key === null) return [];
   const sounding = soundingKey(value);
   return SONG_KEYS[keyOf(value.key).isMinor ? 'minor' : 'major']
     .filter((name) => name === value.key || isInUse(keyOf(name)))
-    .map((name) => ({ name, change: pickKey(value, name), isCurrent: name === sounding }));
+    .map((name) => {
+      const change = pickKey(value, name);
+      const hint = name === value.key ? 'original' : offsetLabel(change.transpose);
+      return { name, hint, isCurrent: name === sounding, change };
+    });
+}
+
+/** What the key picker says to a song that has no key. */
+export function missingKeyHint(suggestedKey: string | null): string {
+  const question = 'Which key is this song written in?';
+  return suggestedKey === null ? question : `${question} Its chords suggest ${suggestedKey}.`;
 }

@@ -1,0 +1,42 @@
+import { ErrorBoundary } from '@downstage/client';
+import { plainText, type Chart } from '@downstage/core/charts';
+import { memo, type Ref } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { ChartLineView } from './ChartLineView';
+import { columnsSureToFit } from './metrics';
+import { useChartStyles } from './useChartStyles';
+
+interface ChartViewProps {
+  chart: Chart;
+  /** The size of the words, zoom included. */
+  fontSize: number;
+  /** Draws only this many lines. Raising it leaves those already drawn alone. */
+  lineLimit?: number;
+  /** A view with one child for each line drawn, so a line's position can be measured. */
+  ref?: Ref<View>;
+}
+
+/** A chart, for the inside of a scroll view. If it fails to draw, it shows as plain text. */
+export const ChartView = memo(function ChartView({ chart, fontSize, lineLimit, ref }: ChartViewProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const sureColumns = columnsSureToFit(width, fontSize * fontScale);
+  const styles = useChartStyles(fontSize);
+  const lines = chart.lines.slice(0, lineLimit);
+
+  const drawPlainly = () =>
+    lines.map((line, index) => (
+      <Text key={index} style={styles.words}>
+        {plainText(line) || ' '}
+      </Text>
+    ));
+
+  return (
+    <View ref={ref} collapsable={false} testID="chart">
+      <ErrorBoundary fallback={drawPlainly}>
+        {lines.map((line, index) => (
+          <ChartLineView key={index} line={line} sureColumns={sureColumns} styles={styles} />
+        ))}
+      </ErrorBoundary>
+    </View>
+  );
+});

@@ -1,0 +1,55 @@
+import { groupWords, lineText, type Direction, type LyricLine, type Segment } from '@downstage/core/charts';
+import { I18nManager, Text, View, type ViewProps } from 'react-native';
+import type { ChartStyles } from './useChartStyles';
+
+// A phone may leave an ordinary trailing space out of a text's width, but never this one.
+const HARD_SPACE = '\u00a0';
+const CHORD_GAP = HARD_SPACE.repeat(2);
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+const keptLeftToRight = (chord: string) => `\u202a${chord}\u202c`;
+
+interface LyricLineViewProps extends ViewProps {
+  line: LyricLine;
+  sureColumns: number;
+  styles: ChartStyles;
+}
+
+/** A chord and its words are two rows of one text, so they cannot drift apart and take a single view. */
+export function LyricLineView({ line, sureColumns, styles, style, ...view }: LyricLineViewProps) {
+  const { direction, hasText, words } = groupWords(line, sureColumns);
+
+  const rowStyle = (runs: Direction) => [
+    styles.row,
+    (runs === 'rtl') !== I18nManager.getConstants().isRTL && styles.backwardRow,
+  ];
+
+  function drawSegment({ above, isCue, text }: Segment, runs: Direction, key: number) {
+    const mark = runs === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
+    const name = mark && !isCue ? keptLeftToRight(above ?? '') : above;
+    return (
+      <Text key={key} style={[styles.words, runs === 'rtl' && styles.rightToLeft]}>
+        {above !== null && (
+          <Text testID="chord" style={isCue ? styles.cue : styles.chord}>
+            {`${mark}${name}${CHORD_GAP}${hasText ? '\n' : ''}`}
+          </Text>
+        )}
+        {hasText && mark + text.replace(/ $|^$/, HARD_SPACE)}
+      </Text>
+    );
+  }
+
+  return (
+    <View accessible aria-label={lineText(line) || undefined} style={[style, rowStyle(direction)]} {...view}>
+      {words.map(({ direction: runs, segments }, index) =>
+        segments.length === 1 && segments[0] ? (
+          drawSegment(segments[0], runs, index)
+        ) : (
+          <View key={index} style={rowStyle(runs)}>
+            {segments.map((segment, position) => drawSegment(segment, runs, position))}
+          </View>
+        ),
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './useChart';
+export * from './useInstantTransposition';
+export * from './useTransposing';
