@@ -1,0 +1,24 @@
+interface Props<Value> {
+  label: string;
+  /** Each value by its name. */
+  options: Record<string, Value>;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Choice<Value>({ label, options, value, onChange }: Props<Value>) {
+  const names = Object.keys(options);
+  return (
+    <label>
+      {label}
+      <select
+        value={names.find((name) => options[name] === value)}
+        onChange={(event) => onChange(options[event.target.value] as Value)}
+      >
+        {names.map((name) => (
+          <option key={name}>{name}</option>
+        ))}
+      </select>
+    </label>
+  );
+}
