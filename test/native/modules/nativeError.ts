@@ -1,0 +1,1 @@
+export const nativeError = (code: string, message = code) => Object.assign(new Error(message), { code });
