@@ -1,0 +1,22 @@
+import { writeExport, type ExportFile, type ExportFormat } from '@downstage/core/exporting';
+import type { Song } from '@downstage/core/records';
+import { localDay } from '@downstage/core/time';
+import { createSlicer } from '../importing/slices';
+import type { Library } from '../library';
+import { byId, inBatches } from '../storage';
+
+const READ_BATCH = 500;
+
+/** Every song that is not deleted, by title, as one file to share or save. */
+export async function exportLibrary(library: Library, format: ExportFormat): Promise<ExportFile> {
+  const { catalogue } = await library.settled();
+  const songs: Song[] = [];
+  for (const ids of inBatches(
+    catalogue.map(({ id }) => id),
+    READ_BATCH,
+  )) {
+    const found = byId(await library.readSongs(ids));
+    songs.push(...ids.flatMap((id) => found.get(id) ?? []));
+  }
+  return createSlicer()(writeExport(format, songs, localDay(library.now())));
+}

@@ -1,0 +1,1 @@
+export { exportLibrary } from './exportLibrary';

@@ -1,0 +1,3 @@
+export * from './hooks';
+export { readSources } from './readSources';
+export { createSlicer } from './slices';

@@ -1,0 +1,30 @@
+import { bytesNeeded, checkSelection, readSource, type Source } from '@downstage/core/importing';
+import type { PickedFile } from '../services';
+import { inBatches } from '../storage';
+import type { RunInSlices } from './slices';
+
+const FILES_AT_ONCE = 50;
+const UNREADABLE = 'This file could not be opened. Check that it is still there, and pick it again.';
+
+/** One source for each file, in their order. It rejects only past the limits. */
+export async function readSources(
+  files: readonly PickedFile[],
+  run: RunInSlices,
+  onProgress?: (fraction: number) => void,
+) {
+  checkSelection(files);
+  const sources: Source[] = [];
+  for (const batch of inBatches(files, FILES_AT_ONCE)) {
+    const opened = await Promise.all(
+      batch.map(async (file) => ({ file, bytes: await file.read(bytesNeeded(file)).catch(() => null) })),
+    );
+    for (const { file, bytes } of opened)
+      sources.push(
+        bytes
+          ? await run(readSource(file, bytes))
+          : { kind: 'refused', name: file.name, message: UNREADABLE },
+      );
+    onProgress?.(sources.length / files.length);
+  }
+  return sources;
+}

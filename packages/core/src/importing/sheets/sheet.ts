@@ -1,0 +1,61 @@
+import { IMPORT_LIMITS } from '../limits';
+import type { Work } from '../work';
+import { findHeadings } from './headings';
+import { parsePiece, readRows, type Row } from './rows';
+
+export interface Sheet {
+  /** From the headings down, or every row when no headings were recognised. */
+  rows: Row[];
+  foundHeadings: boolean;
+  width: number;
+  delimiter: string;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 16 * 1024;
+
+/** How well a delimiter splits the top of the file: into known headings, else into rows of one width. */
+function trial(text: string, delimiter: string) {
+  const { rows } = parsePiece(text.slice(0, SAMPLE_LENGTH), delimiter, 1, true);
+  const width = rows[0]?.cells.length ?? 1;
+  const evenness = rows.filter(({ cells }) => cells.length > 1 && cells.length <= width).length * width;
+  return { delimiter, fieldCount: findHeadings(rows)?.fieldCount ?? 0, evenness };
+}
+
+function chooseDelimiter(text: string): string {
+  const trials = DELIMITERS.map((delimiter) => trial(text, delimiter));
+  trials.sort((one, other) => other.fieldCount - one.fieldCount || other.evenness - one.evenness);
+  return trials[0]?.delimiter ?? ',';
+}
+
+/** People type a space after each comma, but a quoted cell must begin with its quotation mark. */
+function closeGapsBeforeQuotes(text: string, delimiter: string): string {
+  if (!new RegExp(`(^|[${delimiter}]) +"[^"]`, 'm').test(text)) return text;
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,2000}")`, 'gm'), '$1$2');
+}
+
+export function* readSheet(fileText: string): Work<Sheet> {
+  const text = fileText.replace(/^"?sep=.*/i, '');
+  const delimiter = chooseDelimiter(text);
+  const allRows = yield* readRows(closeGapsBeforeQuotes(text, delimiter), delimiter);
+  const headings = findHeadings(allRows);
+  const rows = allRows.slice(headings?.index);
+  const widest = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  return {
+    rows,
+    foundHeadings: headings !== null,
+    width: Math.min(widest, IMPORT_LIMITS.columns),
+    delimiter,
+  };
+}
+
+/** Spreadsheet programs and music players save tab-separated tables as .txt. */
+export function startsWithHeadings(text: string): boolean {
+  const [firstLine = ''] = text.slice(0, SAMPLE_LENGTH).trimStart().split('\n', 1);
+  return (
+    !/^[{#]/.test(firstLine) &&
+    DELIMITERS.some(
+      (delimiter) => firstLine.includes(delimiter) && trial(firstLine, delimiter).fieldCount > 1,
+    )
+  );
+}
