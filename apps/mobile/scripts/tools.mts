@@ -1,0 +1,29 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+export const PLATFORMS = ['android', 'ios'] as const;
+export type Platform = (typeof PLATFORMS)[number];
+
+export const APP_FOLDER = path.resolve(import.meta.dirname, '..');
+export const WORKSPACE = path.resolve(APP_FOLDER, '../..');
+
+export const folderOfPackage = (name: string) =>
+  path.dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));
+
+export const readJson = (file: string): unknown => JSON.parse(readFileSync(file, 'utf8'));
+
+/** Runs one of React Native's own scripts in the app's folder, and returns what it printed. */
+export const runReactNative = (script: string, ...options: string[]) =>
+  execFileSync(process.execPath, [path.join(folderOfPackage('react-native'), script), ...options], {
+    cwd: APP_FOLDER,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+
+export function reportFaults(heading: string, faults: string[]) {
+  if (faults.length === 0) return;
+  console.error([heading, ...faults].join('\n  '));
+  process.exitCode = 1;
+}
