@@ -3,6 +3,8 @@ import type { AudioPlayer } from '@downstage/client/playback';
 const CHANGES = ['play', 'pause', 'timeupdate', 'durationchange', 'emptied', 'error'] as const;
 
 export function createAudioPlayer(audio = new Audio()): AudioPlayer {
+  audio.addEventListener('ended', () => (audio.currentTime = 0));
+
   return {
     async load({ uri, title, artist }) {
       audio.src = uri;

@@ -14,7 +14,7 @@ export interface Playback {
   failed: boolean;
 }
 
-/** Plays one local file at a time. */
+/** Plays one local file at a time. A track that is just loaded, or has ended, is paused at its start. */
 export interface AudioPlayer {
   load: (track: Track) => Promise<void>;
   play: () => Promise<void>;

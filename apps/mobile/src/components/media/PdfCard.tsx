@@ -1,0 +1,64 @@
+import { CORNERS, GAPS, TOUCH_TARGET } from '@downstage/core/design';
+import { pageLabel } from '@downstage/core/media';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme';
+import { IconButton, Label } from '../ui';
+import { PdfPages } from './PdfPages';
+
+const A4_SHAPE = Math.SQRT1_2;
+
+/** A PDF with its own page buttons, for a scrolling screen. */
+export function PdfCard({ attachmentId }: { attachmentId: string }) {
+  return <Pager key={attachmentId} attachmentId={attachmentId} />;
+}
+
+function Pager({ attachmentId }: { attachmentId: string }) {
+  const styles = useStyles();
+  const [page, setPage] = useState(1);
+  const [pageCount, setPageCount] = useState(0);
+  return (
+    <View style={styles.card}>
+      <View style={styles.buttons}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous page"
+          disabled={page <= 1 || pageCount === 0}
+          onPress={() => setPage(page - 1)}
+        />
+        <Label variant="label" tone="second" figures>
+          {pageCount > 0 ? pageLabel(page, pageCount) : 'PDF'}
+        </Label>
+        <IconButton
+          icon={ChevronRight}
+          label="Next page"
+          disabled={page >= pageCount}
+          onPress={() => setPage(page + 1)}
+        />
+      </View>
+      <View style={styles.paper}>
+        <PdfPages attachmentId={attachmentId} page={page} onPageCount={setPageCount} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: palette.line,
+    borderRadius: CORNERS.card,
+    backgroundColor: palette.quietFill,
+  },
+  buttons: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: GAPS.tight,
+  },
+  paper: { aspectRatio: A4_SHAPE },
+}));

@@ -1,0 +1,3 @@
+export * from './fileStatus';
+export * from './labels';
+export * from './offeredLength';
