@@ -31,3 +31,15 @@ export const errorAnswerSchema = z.object({ message: z.string() });
 export type Credentials = z.infer<typeof signInSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;
+
+/** A server's address as people type it: the scheme may be missing and a slash may trail. */
+export const serverAddressSchema = (allowsHttp: boolean) =>
+  z
+    .string()
+    .trim()
+    .overwrite((text) => (text.includes('://') ? text : `https://${text}`).replace(/\/$/, ''))
+    .regex(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'Enter your server’s address, such as songs.example.com.')
+    .refine(
+      (url) => allowsHttp || /^https:/i.test(url),
+      'The address must start with https://, to protect your password.',
+    );

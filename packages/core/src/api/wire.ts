@@ -40,12 +40,16 @@ function only<Value>(byField: Record<string, Value>, fields: string[]): Record<s
 function historyFromWire(kind: RecordKind, wire: WireRecord, sent: string[], sender: Author): History {
   const { history } = wire;
   const now = wire.updatedAt ? Date.parse(wire.updatedAt) : sender.now;
-  // A script that edits a pulled record moves `updatedAt` and leaves the history behind.
-  if (history && updatedAtOf(history) === now) {
-    return { stamps: only(history.stamps, sent), seen: only(history.seen, sent), copies: history.copies };
-  }
-  const stamped = stampFields(kind, NO_HISTORY, [...sent, 'deleted'], { ...sender, now });
-  return { ...stamped, copies: history?.copies ?? [] };
+  const pulled = history && {
+    ...history,
+    stamps: only(history.stamps, sent),
+    seen: only(history.seen, sent),
+  };
+  const pulledAt = history ? updatedAtOf(history) : Infinity;
+  if (pulled && now === pulledAt) return pulled;
+  // A script that edits a pulled record moves `updatedAt` on and leaves the history, which says what it saw.
+  const base = pulled && now > pulledAt ? pulled : { ...NO_HISTORY, copies: history?.copies ?? [] };
+  return stampFields(kind, base, [...sent, 'deleted'], { ...sender, now });
 }
 
 function recordFromWire<Kind extends RecordKind>(

@@ -5,3 +5,4 @@ export { LIMITS } from './limits';
 export { mergeRecords, sameVersion } from './merge';
 export { shownNotes } from './notes';
 export type * from './types';
+export * from './formReading';

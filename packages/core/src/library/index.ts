@@ -1,0 +1,4 @@
+export * from './summary';
+export * from './listing';
+export * from './search';
+export * from './sorting';
