@@ -1,0 +1,23 @@
+import { Component, type ReactNode } from 'react';
+
+interface Props {
+  fallback: (error: unknown, retry: () => void) => ReactNode;
+  children: ReactNode;
+}
+
+interface State {
+  caught: { error: unknown } | null;
+}
+
+export class ErrorBoundary extends Component<Props, State> {
+  override state: State = { caught: null };
+
+  static getDerivedStateFromError = (error: unknown): State => ({ caught: { error } });
+
+  override render() {
+    const { caught } = this.state;
+    return caught
+      ? this.props.fallback(caught.error, () => this.setState({ caught: null }))
+      : this.props.children;
+  }
+}

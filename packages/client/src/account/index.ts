@@ -1,0 +1,3 @@
+export * from './forms';
+export * from './hooks';
+export { askAndSignOut, signOutAndClear } from './questions';

@@ -1,0 +1,56 @@
+import { ATTACHMENT_FIELD, ATTACHMENT_KINDS } from '@downstage/core/attachments';
+import type { SongSummary } from '@downstage/core/library';
+import type { AttachmentKind } from '@downstage/core/records';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useClient } from '../context';
+import { useLibrary } from '../library';
+import type { Stored } from '../storage';
+import { localPathOf } from './localFiles';
+
+export interface FileStatus {
+  attachment: Stored<'attachments'>;
+  onDevice: boolean;
+  uploadState: 'pending' | 'uploading' | 'done' | 'failed';
+  /** From 0 to 1 while the file goes up or comes down. */
+  progress: number | null;
+  /** Why its last transfer failed. */
+  problem: string | null;
+}
+
+/** Null without an id, and while the attachment's record has not reached this device. */
+export function useFileStatus(attachmentId: string | null): FileStatus | null {
+  const { store } = useClient().attachments;
+  const attachment = useLibrary(({ attachments }) => attachments.get(attachmentId ?? ''));
+  const onDevice = useStore(store, (files) => !!attachment && files.onDevice.has(localPathOf(attachment)));
+  const transfer = useStore(store, ({ transfers }) => transfers[attachmentId ?? '']);
+  if (!attachment) return null;
+
+  const progress = transfer && 'fraction' in transfer ? transfer.fraction : null;
+  const problem = transfer && 'problem' in transfer ? transfer.problem : null;
+  const unfinished = problem ? 'failed' : progress === null ? 'pending' : 'uploading';
+  return { attachment, onDevice, uploadState: attachment.remoteKey ? 'done' : unfinished, progress, problem };
+}
+
+export interface MissingFile {
+  song: SongSummary;
+  kind: AttachmentKind;
+}
+
+/** The files of these songs that would not open offline. */
+export function useMissingFiles(songs: readonly SongSummary[]): MissingFile[] {
+  const attachments = useLibrary((library) => library.attachments);
+  const onDevice = useStore(useClient().attachments.store, (files) => files.onDevice);
+  return useMemo(() => {
+    const isMissing = (id: string | null) => {
+      const attachment = attachments.get(id ?? '');
+      return id !== null && !(attachment && onDevice.has(localPathOf(attachment)));
+    };
+    return [...new Set(songs)].flatMap((song) =>
+      ATTACHMENT_KINDS.filter((kind) => isMissing(song[ATTACHMENT_FIELD[kind]])).map((kind) => ({
+        song,
+        kind,
+      })),
+    );
+  }, [songs, attachments, onDevice]);
+}

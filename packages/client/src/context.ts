@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { Client } from './openClient';
+
+export const ClientContext = createContext<Client | null>(null);
+
+export function useClient(): Client {
+  const client = use(ClientContext);
+  if (!client) throw new Error('useClient needs a ClientContext above it.');
+  return client;
+}

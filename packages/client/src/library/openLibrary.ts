@@ -1,0 +1,137 @@
+import type { Author } from '@downstage/core/records';
+import { createStore } from 'zustand';
+import type { ClientServices } from '../services';
+import {
+  createQueue,
+  failAsStorageError,
+  indexStoredSong,
+  type AccountLink,
+  type LibraryStorage,
+  type RecordIds,
+  type StoredSummary,
+  type Transaction,
+  type Written,
+} from '../storage';
+import { EMPTY_LIBRARY, withRecords, withWritten } from './state';
+
+/** Enough songs to fill a tablet's screen. The rest load behind them. */
+const FIRST_PAGE = 60;
+const LATER_PAGE = 2000;
+
+export type Library = Awaited<ReturnType<typeof openLibrary>>;
+
+/** Keeps memory in step with storage: it queues each write, saves it, and only then shows it. */
+export async function openLibrary(
+  storage: LibraryStorage,
+  { newId, now }: Pick<ClientServices, 'newId' | 'now'>,
+) {
+  const store = createStore(() => EMPTY_LIBRARY);
+  const inTurn = createQueue();
+  const show = (written: Written) => store.setState((state) => withWritten(state, written));
+  const reportUnreadable = (error: Error) => store.setState({ unreadable: error });
+  const newWriter = () => newId().slice(-12);
+  const launchWriter = newWriter();
+
+  async function loadFirstPage() {
+    const [summaries, setlists, attachments, link] = await Promise.all([
+      storage.summaries(FIRST_PAGE),
+      storage.all('setlists'),
+      storage.all('attachments'),
+      storage.link(),
+    ]);
+    const blank = { ...EMPTY_LIBRARY, complete: summaries.length < FIRST_PAGE };
+    store.setState(withWritten(blank, { summaries, setlists, attachments, link }));
+    return summaries[FIRST_PAGE - 1];
+  }
+
+  async function loadPagesAfter(last: StoredSummary | undefined) {
+    const summaries: StoredSummary[] = [];
+    while (last) {
+      const page = await storage.summaries(LATER_PAGE, last);
+      summaries.push(...page);
+      last = page[LATER_PAGE - 1];
+    }
+    store.setState((state) => ({ ...withWritten(state, { summaries }), complete: true }));
+  }
+
+  const reload = () => loadFirstPage().then(loadPagesAfter).catch(reportUnreadable);
+
+  async function reread(ids: RecordIds) {
+    const [songs, setlists, attachments, link] = await Promise.all([
+      storage.records('songs', ids.songs ?? []),
+      storage.records('setlists', ids.setlists ?? []),
+      storage.records('attachments', ids.attachments ?? []),
+      storage.link(),
+    ]);
+    show({
+      songs,
+      summaries: songs.map((song) => indexStoredSong(song).summary),
+      setlists,
+      attachments,
+      link,
+    });
+  }
+
+  async function write(transaction: Transaction): Promise<Written> {
+    let deciding = false;
+    const decide: Transaction['decide'] = (found, link) => {
+      deciding = true;
+      const writes = transaction.decide(found, link);
+      deciding = false;
+      return writes;
+    };
+    // A rule's refusal keeps its own words. Anything else is the device's failure.
+    const written = await storage
+      .transact({ ...transaction, decide })
+      .catch((error: unknown) => (deciding ? Promise.reject(error) : failAsStorageError(error)));
+    show(written);
+    return written;
+  }
+
+  const lastOfFirstPage = await loadFirstPage();
+  inTurn(() => loadPagesAfter(lastOfFirstPage)).catch(reportUnreadable);
+  const stopWatching = storage.watch?.((changed) => {
+    inTurn(() => (changed === 'everything' ? reload() : reread(changed))).catch(reportUnreadable);
+  });
+
+  return {
+    store,
+    newId,
+    now,
+    songsContaining: storage.songsContaining,
+    pendingIds: storage.pendingIds,
+    author: (): Author => ({ writer: launchWriter, now: now() }),
+    /** An editor works on an older version, so it must not pass for a writer who saw the newer one. */
+    editorAuthor: (): Author => ({ writer: newWriter(), now: now() }),
+
+    /** Resolves once everything is loaded and every earlier write has ended. */
+    settled: () => inTurn(async () => store.getState()),
+
+    /** One of the user's actions, as one transaction. Sync follows by itself. */
+    async commit(transaction: Transaction): Promise<Written> {
+      const written = await inTurn(() => write(transaction));
+      store.setState(({ editCount }) => ({ editCount: editCount + 1 }));
+      return written;
+    },
+
+    /** A transaction that is not the user's edit. */
+    transact: (transaction: Transaction) => inTurn(() => write(transaction)),
+
+    /** Whole songs, read for one use and not kept in memory. */
+    readSongs: (ids: readonly string[]) => storage.records('songs', ids),
+
+    /** Brings whole songs into `opened`. */
+    async openSongs(ids: readonly string[]): Promise<void> {
+      const missing = ids.filter((id) => !store.getState().opened.has(id));
+      if (missing.length === 0) return;
+      await inTurn(async () => {
+        const songs = await storage.records('songs', missing);
+        store.setState(({ opened }) => ({ opened: withRecords(opened, songs) }));
+      });
+    },
+
+    relink: (link: AccountLink | null) => inTurn(() => storage.relink(link).then(reload, failAsStorageError)),
+    wipe: () => inTurn(() => storage.wipe().then(reload, failAsStorageError)),
+    close: () => stopWatching?.(),
+  };
+}

@@ -1,0 +1,39 @@
+import { DEFAULT_PEDAL_MAP, PEDAL_ACTIONS, PEDAL_KEYS } from '@downstage/core/pedal';
+import { songFieldSchemas } from '@downstage/core/records';
+import { z } from 'zod';
+import { createStore } from 'zustand';
+import type { Preferences } from '../services';
+import { createQueue, failAsStorageError } from '../storage';
+import { readPreference } from './readPreference';
+
+const KEY = 'settings';
+
+const settingsSchema = z.object({
+  defaultScrollSpeed: songFieldSchemas.scrollSpeed.unwrap().catch(0.5),
+  pedalMap: z.partialRecord(z.enum(PEDAL_KEYS), z.enum(PEDAL_ACTIONS)).catch(DEFAULT_PEDAL_MAP),
+  showChords: z.boolean().catch(true),
+  lastSyncAt: z.iso.datetime().nullable().catch(null),
+  dropboxLinked: z.boolean().catch(false),
+  /** Whether the user has been past the Welcome screen. */
+  welcomed: z.boolean().catch(false),
+});
+
+export type SettingValues = z.infer<typeof settingsSchema>;
+export type Settings = Awaited<ReturnType<typeof openSettings>>;
+
+export async function openSettings(preferences: Preferences) {
+  const saved = await readPreference(preferences, KEY, settingsSchema);
+  const store = createStore(() => saved ?? settingsSchema.parse({}));
+  const inTurn = createQueue();
+  return {
+    store,
+    /** A function sees the settings as they stand when its turn comes, so quick taps add up. */
+    change: (changes: Partial<SettingValues> | ((current: SettingValues) => Partial<SettingValues>)) =>
+      inTurn(async () => {
+        const current = store.getState();
+        const next = { ...current, ...(typeof changes === 'function' ? changes(current) : changes) };
+        await preferences.set(KEY, JSON.stringify(next)).catch(failAsStorageError);
+        store.setState(next);
+      }),
+  };
+}

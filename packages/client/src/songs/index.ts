@@ -1,0 +1,3 @@
+export * from './saveSong';
+export * from './useSongEditor';
+export * from './useSongSearch';

@@ -1,0 +1,74 @@
+import { matchingLine, matchNames, sortSongs, type SongSort } from '@downstage/core/library';
+import { foldText } from '@downstage/core/text';
+import { useEffect, useMemo, useState } from 'react';
+import { useClient } from '../context';
+import { useLibrary, useSong } from '../library';
+import { createQueue } from '../storage';
+
+interface LyricHits {
+  query: string;
+  ids: ReadonlySet<string>;
+}
+
+const NO_HITS: LyricHits = { query: '', ids: new Set() };
+
+/** The latest answer from storage. Keystrokes that are overtaken while it works are never searched. */
+function useLyricHits(query: string): LyricHits {
+  const { library, notices } = useClient();
+  const songs = useLibrary((state) => (query === '' ? null : state.songs));
+  const [hits, setHits] = useState(NO_HITS);
+  const [inTurn] = useState(createQueue);
+
+  useEffect(() => {
+    if (!songs) return;
+    let wanted = true;
+    void inTurn(async () => {
+      if (!wanted) return;
+      const ids = await library.songsContaining(query).catch(() => {
+        notices.showError('Couldn’t search the lyrics on this device.');
+        return [];
+      });
+      if (wanted) setHits({ query, ids: new Set(ids) });
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [library, notices, inTurn, query, songs]);
+
+  return hits;
+}
+
+export interface SongSearch {
+  /** Title matches, then artist matches, then lyric matches. Without a query, every song. */
+  ids: readonly string[];
+  /** The folded query when the song at this index matched by its lyrics alone. */
+  lyricQueryFor: (index: number) => string | null;
+  /** Whether the lyric matches belong to this query yet. */
+  settled: boolean;
+}
+
+export function useSongSearch(typed: string, sort: SongSort = 'title', descending = false): SongSearch {
+  const catalogue = useLibrary((library) => library.catalogue);
+  const sorted = useMemo(() => sortSongs(catalogue, sort, descending), [catalogue, sort, descending]);
+  const query = foldText(typed);
+  const named = useMemo(
+    () => (query ? matchNames(sorted, query) : sorted.map(({ id }) => id)),
+    [sorted, query],
+  );
+  const hits = useLyricHits(query);
+
+  return useMemo(() => {
+    const lyricQueryFor = (index: number) => (index < named.length ? null : hits.query);
+    if (query === '') return { ids: named, lyricQueryFor, settled: true };
+    // While a word is being typed, the last answer stands in for the next, so that rows do not blink.
+    const isRelated = query.startsWith(hits.query) || hits.query.startsWith(query);
+    const listed = new Set(named);
+    const sung = isRelated ? sorted.filter(({ id }) => hits.ids.has(id) && !listed.has(id)) : [];
+    return { ids: named.concat(sung.map(({ id }) => id)), lyricQueryFor, settled: hits.query === query };
+  }, [sorted, named, hits, query]);
+}
+
+export function useMatchingLine(songId: string, query: string): string | null {
+  const lyrics = useSong(songId)?.lyrics;
+  return useMemo(() => (lyrics ? matchingLine(lyrics, query) : null), [lyrics, query]);
+}

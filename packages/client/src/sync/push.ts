@@ -1,0 +1,114 @@
+import { fromWire, toWire, type PushAnswer, type Refusal } from '@downstage/core/api';
+import { RECORD_KINDS, sameVersion, type RecordKind } from '@downstage/core/records';
+import { requireSession } from '../account/session';
+import { hasStatus, request } from '../api';
+import { inBatches, type Stored } from '../storage';
+import { absorb, countIn, idsOf } from './absorb';
+import type { Exchange, SyncProgress } from './exchange';
+
+const BATCH_RECORDS = 250;
+/** Small enough to get through a weak connection within the timeout. */
+const BATCH_CHARACTERS = 600_000;
+
+async function readPending<Kind extends RecordKind>(
+  { library, session }: Exchange,
+  kind: Kind,
+  ids: string[],
+) {
+  let records: Stored<Kind>[] = [];
+  await library.transact({
+    read: { [kind]: ids },
+    decide(found, link) {
+      requireSession(link, session);
+      records = [...found[kind].values()].filter(({ syncState }) => syncState === 'pending');
+      return {};
+    },
+  });
+  return records;
+}
+
+/** A record that was edited since it was sent may be valid now, so it stays pending. */
+function markRefused<Kind extends RecordKind>(
+  exchange: Exchange,
+  kind: Kind,
+  sent: Stored<Kind>[],
+  refused: Refusal[],
+) {
+  const messages = new Map(refused.map(({ id, message }) => [id, message]));
+  return exchange.library.transact({
+    read: { [kind]: [...messages.keys()] },
+    decide(found, link) {
+      requireSession(link, exchange.session);
+      const marked = sent.flatMap((record) => {
+        const current = found[kind].get(record.id);
+        return current && sameVersion(kind, current, record)
+          ? [{ ...current, syncState: 'conflict', syncMessage: messages.get(record.id) }]
+          : [];
+      });
+      return { [kind]: marked };
+    },
+  });
+}
+
+async function sendInHalves<Kind extends RecordKind>(
+  exchange: Exchange,
+  kind: Kind,
+  records: Stored<Kind>[],
+) {
+  for (const half of inBatches(records, Math.ceil(records.length / 2))) await send(exchange, kind, half);
+}
+
+async function send<Kind extends RecordKind>(
+  exchange: Exchange,
+  kind: Kind,
+  records: Stored<Kind>[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const { services, library, session } = exchange;
+  const isSeveral = records.length > 1;
+  if (isSeveral && JSON.stringify(records).length > BATCH_CHARACTERS)
+    return sendInHalves(exchange, kind, records);
+
+  let answer: PushAnswer;
+  try {
+    const push = toWire({ songs: [], setlists: [], attachments: [], [kind]: records });
+    answer = await request<PushAnswer>(services, session, 'POST', '/sync', push);
+  } catch (error) {
+    if (!hasStatus(error, 400, 413, 422)) throw error;
+    const rest = records.filter((record) => !error.refused.some(({ id }) => id === record.id));
+    const namesCulprits = rest.length < records.length;
+    // A refusal that names no record, such as a proxy's size limit, is narrowed down to one.
+    if (!namesCulprits && isSeveral) return sendInHalves(exchange, kind, records);
+    const message = error.refused[0]?.message ?? error.message;
+    await markRefused(
+      exchange,
+      kind,
+      records,
+      namesCulprits ? error.refused : records.map(({ id }) => ({ id, message })),
+    );
+    return send(exchange, kind, namesCulprits ? rest : []);
+  }
+
+  const stored = fromWire(answer, services.now());
+  await library.transact({
+    read: idsOf(stored),
+    decide(found, link) {
+      requireSession(link, session);
+      return absorb(found, stored);
+    },
+  });
+}
+
+/** Sends every pending record whole, and merges the server's answer back in. */
+export async function pushPending(exchange: Exchange, report: (progress: SyncProgress) => void) {
+  const pending = await exchange.library.pendingIds();
+  const total = countIn(pending);
+  let done = 0;
+  for (const kind of RECORD_KINDS) {
+    for (const ids of inBatches(pending[kind], BATCH_RECORDS)) {
+      report({ direction: 'up', done, total });
+      await send(exchange, kind, await readPending(exchange, kind, ids));
+      done += ids.length;
+    }
+  }
+}
