@@ -1,0 +1,44 @@
+import type { AccountLink, Stored, StoredSummary } from '@downstage/client/storage';
+import type { SongSummary } from '@downstage/core/library';
+import type { RecordKind } from '@downstage/core/records';
+import type { SqlDriver, SqlValue } from './driver';
+
+/** Reads a query's `record` column as one JSON list, which crosses from native code far faster than rows do. */
+async function jsonList<Item>(sql: SqlDriver, query: string, params: SqlValue[] = []): Promise<Item[]> {
+  const [row] = await sql.run(`SELECT group_concat(record) AS list FROM (${query})`, params);
+  return JSON.parse(`[${row?.list ?? ''}]`) as Item[];
+}
+
+export async function readRecords<Kind extends RecordKind>(
+  sql: SqlDriver,
+  kind: Kind,
+  ids: readonly string[] = [],
+) {
+  if (ids.length === 0) return [];
+  const query = `SELECT record FROM ${kind} WHERE id IN (SELECT value FROM json_each(?))`;
+  return jsonList<Stored<Kind>>(sql, query, [JSON.stringify(ids)]);
+}
+
+export const readAll = <Kind extends RecordKind>(sql: SqlDriver, kind: Kind) =>
+  jsonList<Stored<Kind>>(sql, `SELECT record FROM ${kind}`);
+
+export const readSummaries = (sql: SqlDriver, limit: number, after?: SongSummary) =>
+  jsonList<StoredSummary>(
+    sql,
+    'SELECT record FROM song_summaries WHERE (folded_title, id) > (?, ?) ORDER BY folded_title, id LIMIT ?',
+    [after?.foldedTitle ?? '', after?.id ?? '', limit],
+  );
+
+// Folded text has no punctuation, so it cannot hold one of GLOB's wildcards.
+export const readSongsContaining = (sql: SqlDriver, foldedText: string) =>
+  jsonList<string>(sql, 'SELECT json_quote(id) AS record FROM song_search WHERE folded_lyrics GLOB ?', [
+    `*${foldedText}*`,
+  ]);
+
+export const readPendingIds = (sql: SqlDriver, kind: RecordKind) =>
+  jsonList<string>(sql, 'SELECT json_quote(id) AS record FROM pending WHERE kind = ?', [kind]);
+
+export async function readLink(sql: SqlDriver): Promise<AccountLink | null> {
+  const [link = null] = await jsonList<AccountLink | null>(sql, 'SELECT record FROM account_link');
+  return link;
+}

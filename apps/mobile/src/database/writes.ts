@@ -1,0 +1,96 @@
+import {
+  inBatches,
+  indexStoredSong,
+  WRITE_BATCH,
+  type AccountLink,
+  type Stored,
+  type StoredSummary,
+  type Transaction,
+  type Writes,
+  type Written,
+} from '@downstage/client/storage';
+import { RECORD_KINDS, type RecordKind } from '@downstage/core/records';
+import type { SqlDriver, SqlValue } from './driver';
+
+function replaceRows(sql: SqlDriver, table: string, rows: SqlValue[][]) {
+  const placeholders = rows.map((row) => `(${row.map(() => '?').join()})`).join();
+  return sql.run(`INSERT OR REPLACE INTO ${table} VALUES ${placeholders}`, rows.flat());
+}
+
+async function writeRecords(sql: SqlDriver, kind: RecordKind, records: Stored<RecordKind>[]) {
+  await replaceRows(
+    sql,
+    kind,
+    records.map((record) => [record.id, JSON.stringify(record)]),
+  );
+  const pending = records.filter(({ syncState }) => syncState === 'pending');
+  const settledIds = records.filter(({ syncState }) => syncState !== 'pending').map(({ id }) => id);
+  if (pending.length > 0)
+    await replaceRows(
+      sql,
+      'pending',
+      pending.map(({ id }) => [kind, id]),
+    );
+  if (settledIds.length > 0) {
+    await sql.run('DELETE FROM pending WHERE kind = ? AND id IN (SELECT value FROM json_each(?))', [
+      kind,
+      JSON.stringify(settledIds),
+    ]);
+  }
+}
+
+async function writeSongs(sql: SqlDriver, songs: Stored<'songs'>[]): Promise<StoredSummary[]> {
+  const indexed = songs.map(indexStoredSong);
+  const summaries = indexed.map(({ summary }) => summary);
+  await writeRecords(sql, 'songs', songs);
+  await replaceRows(
+    sql,
+    'song_summaries',
+    summaries.map((one) => [one.id, one.foldedTitle, JSON.stringify(one)]),
+  );
+  await replaceRows(
+    sql,
+    'song_search',
+    indexed.map(({ summary, searchText }) => [summary.id, searchText]),
+  );
+  return summaries;
+}
+
+const writeLink = (sql: SqlDriver, link: AccountLink | null) =>
+  replaceRows(sql, 'account_link', [[1, JSON.stringify(link)]]);
+
+export async function write(
+  sql: SqlDriver,
+  writes: Writes,
+  onProgress: Transaction['onProgress'],
+): Promise<Written> {
+  const summaries: StoredSummary[] = [];
+  for (const songs of inBatches(writes.songs ?? [], WRITE_BATCH)) {
+    summaries.push(...(await writeSongs(sql, songs)));
+    onProgress?.(summaries.length);
+  }
+  for (const kind of ['setlists', 'attachments'] as const) {
+    const records: Stored<RecordKind>[] = writes[kind] ?? [];
+    for (const batch of inBatches(records, WRITE_BATCH)) await writeRecords(sql, kind, batch);
+  }
+  if (writes.link !== undefined) await writeLink(sql, writes.link);
+  return { ...writes, summaries };
+}
+
+export async function relink(sql: SqlDriver, link: AccountLink | null) {
+  for (const table of [...RECORD_KINDS, 'song_summaries']) {
+    await sql.run(
+      `UPDATE ${table} SET record = json_set(record, '$.syncState', 'pending', '$.syncMessage', NULL)
+       WHERE record ->> 'syncState' <> 'pending'`,
+    );
+  }
+  for (const kind of RECORD_KINDS)
+    await sql.run(`INSERT OR IGNORE INTO pending SELECT ?, id FROM ${kind}`, [kind]);
+  await writeLink(sql, link);
+}
+
+export async function wipe(sql: SqlDriver) {
+  for (const table of [...RECORD_KINDS, 'song_summaries', 'song_search', 'pending', 'account_link']) {
+    await sql.run(`DELETE FROM ${table}`);
+  }
+}
