@@ -1,0 +1,26 @@
+import { GAPS } from '@downstage/core/design';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label } from './Label';
+
+export const HERO_TILE = 96;
+
+/** The top of a detail page: a tile beside the title, with details as children. */
+export function Hero({ tile, title, children }: { tile: ReactNode; title: string; children?: ReactNode }) {
+  return (
+    <View style={styles.hero}>
+      {tile}
+      <View style={styles.words}>
+        <Label variant="hero" role="heading">
+          {title}
+        </Label>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center', gap: GAPS.large },
+  words: { flex: 1, gap: GAPS.tight },
+});
