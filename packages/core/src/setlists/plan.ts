@@ -1,3 +1,4 @@
+import { resolveTransposition, soundingKey, transpositionLabel } from '../chords';
 import type { SongSummary } from '../library';
 import type { BreakItem, SetlistFields, SongItem } from '../records';
 import { visibleItems, type SongsById } from './visibleOrder';
@@ -51,12 +52,13 @@ export interface ShowPlan {
 
 export type PlanFields = Pick<SetlistFields, 'items' | 'gapSec' | 'setTargetSec'>;
 
+const songOf = ({ song }: PlannedSong) => song;
 const endOf = ({ startSec, song }: PlannedSong) => startSec + (song.durationSec ?? 0);
 
-const totalsOf = (songs: PlannedSong[]): Totals => ({
+export const totalsOf = (songs: Pick<SongSummary, 'durationSec'>[]): Totals => ({
   songCount: songs.length,
-  musicSec: songs.reduce((sum, { song }) => sum + (song.durationSec ?? 0), 0),
-  untimedCount: songs.filter(({ song }) => song.durationSec === null).length,
+  musicSec: songs.reduce((sum, { durationSec }) => sum + (durationSec ?? 0), 0),
+  untimedCount: songs.filter(({ durationSec }) => durationSec === null).length,
 });
 
 /** What a setlist shows, counts and plays: its visible items, split into sets and timed. */
@@ -100,11 +102,23 @@ export function planShow(setlist: PlanFields, library: SongsById): ShowPlan {
   return {
     entries,
     songs,
-    sets: sets.map((set) => ({ ...set, totals: totalsOf(set.songs) })),
-    totals: totalsOf(songs),
+    sets: sets.map((set) => ({ ...set, totals: totalsOf(set.songs.map(songOf)) })),
+    totals: totalsOf(songs.map(songOf)),
     showSec,
   };
 }
 
 /** Each song of the show once, in the order first played. */
-export const distinctSongs = (plan: ShowPlan) => [...new Set(plan.songs.map(({ song }) => song))];
+export const distinctSongs = (plan: ShowPlan) => [...new Set(plan.songs.map(songOf))];
+
+/** The key that a song is played in at this place in the list, or its offset when it names no key. */
+export function playedKey({ song, item }: PlannedSong): string | null {
+  const played = resolveTransposition(song, item);
+  return soundingKey(played) ?? (played.transpose === 0 ? null : transpositionLabel(played));
+}
+
+/** The songs that a new break can follow: those with no break after them already. */
+export const breakPlaces = ({ entries }: ShowPlan) =>
+  entries.flatMap((entry, index) =>
+    entry.type === 'song' && entries[index + 1]?.type !== 'break' ? entry : [],
+  );
