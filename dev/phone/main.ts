@@ -1,9 +1,10 @@
 import { activity } from './activity';
 import { seed } from './seed';
+import { files } from './standIns/files';
 import { untilDatabaseIdle } from './standIns/storage';
 import { switches } from './switches';
 
-const devPhone = { switches, activity, seed, untilDatabaseIdle };
+const devPhone = { switches, activity, seed, untilDatabaseIdle, storedFiles: files.list };
 export type DevPhone = typeof devPhone;
 
 declare global {

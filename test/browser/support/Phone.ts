@@ -2,6 +2,7 @@ import type { PedalKey } from '@downstage/core/pedal';
 import type { BrowserContext, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { Switches } from '../../../dev/phone/switches';
 import type { LibraryPlan } from '../../../dev/samples/library';
+import type { Login } from './accounts';
 import type { TestFile } from './files';
 import { boxOf, Finger } from './Finger';
 
@@ -37,7 +38,15 @@ export class Phone {
   async start(plan?: LibraryPlan<TestFile>) {
     if (plan) await this.seed(plan);
     await this.launch();
-    await this.page.getByRole('button', { name: 'Continue without an account' }).click();
+    await this.leaveWelcome('Continue without an account');
+  }
+
+  /** Opens the app for the first time, and signs in. */
+  async signIn({ email, password }: Login) {
+    await this.launch();
+    await this.page.getByLabel('E-mail').fill(email);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.leaveWelcome('Sign in');
   }
 
   /** Closes the app and adds to its storage. */
@@ -71,6 +80,20 @@ export class Phone {
     return this.page.evaluate(() => window.devPhone.activity.getState());
   }
 
+  storedFiles() {
+    return this.page.evaluate(() => window.devPhone.storedFiles());
+  }
+
+  /** The button that can be seen and has exactly this name. */
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Taps these buttons, one after another. */
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) await this.button(name).tap();
+  }
+
   async pedal(key: PedalKey) {
     await this.page.keyboard.press(key, { delay: PRESS_MS });
   }
@@ -88,6 +111,11 @@ export class Phone {
   async pickFiles(opener: Locator, files: TestFile[] | string[]) {
     const [picker] = await Promise.all([this.page.waitForEvent('filechooser'), opener.click()]);
     await picker.setFiles(files);
+  }
+
+  private async leaveWelcome(button: string) {
+    await this.tap(button);
+    await this.page.getByRole('tablist').waitFor();
   }
 
   private async quit() {
