@@ -1,1 +1,1 @@
-export { exportLibrary } from './exportLibrary';
+export { useLibraryExport } from './useLibraryExport';

@@ -51,6 +51,7 @@ export function createImporter(client: Pick<Client, 'library' | 'attachments' | 
   const store = createStore(() => CLOSED);
   let latestTurn = 0;
 
+  const isConfirmed = () => store.getState().activity === 'saving' || store.getState().job?.state === 'done';
   const report = (fraction: number) => store.setState({ progress: Math.floor(fraction * 100) / 100 });
 
   function settle(state: ImportJob['state'], plan: ImportPlan | null, failure: string | null = null) {
@@ -94,7 +95,8 @@ export function createImporter(client: Pick<Client, 'library' | 'attachments' | 
       return preview((run) => readSources(files, run, report));
     },
 
-    remap(sourceIndex: number, mapping: ColumnMapping): Promise<void> {
+    async remap(sourceIndex: number, mapping: ColumnMapping): Promise<void> {
+      if (isConfirmed()) return;
       const sources = store
         .getState()
         .sources.map((source, index) => (index === sourceIndex ? { ...source, mapping } : source));
@@ -102,13 +104,15 @@ export function createImporter(client: Pick<Client, 'library' | 'attachments' | 
       return preview(async () => sources);
     },
 
-    setFillsIn: (fillsIn: boolean) => store.setState({ fillsIn }),
+    setFillsIn(fillsIn: boolean) {
+      if (!isConfirmed()) store.setState({ fillsIn });
+    },
 
     /** Resolves to whether the import was stored. */
     async confirm(): Promise<boolean> {
-      const { job, plan, fillsIn, files, activity } = store.getState();
+      const { plan, fillsIn, files, activity } = store.getState();
       const outcome = plan && doneLabel(plan, fillsIn);
-      if (!outcome || activity || job?.state === 'done') return false;
+      if (!outcome || activity || isConfirmed()) return false;
       const turn = ++latestTurn;
       store.setState({ activity: 'saving', progress: 0, failure: null });
       try {

@@ -1,5 +1,6 @@
 import type { Work } from '../importing';
 import type { Song } from '../records';
+import { countOf } from '../text';
 import { songAsChordPro } from './chordPro';
 import { CSV_HEADINGS, songAsCsv } from './csv';
 
@@ -15,6 +16,11 @@ export const EXPORT_CHOICES: { format: ExportFormat; title: string; hint: string
   { format: 'csv', title: 'Export as CSV', hint: 'One row a song, for any spreadsheet' },
   { format: 'chordpro', title: 'Export as ChordPro', hint: 'Every chart in one file, for other song apps' },
 ];
+
+export const exportNote = (songCount: number) =>
+  songCount === 0
+    ? 'Once you have songs, you can take them out from here.'
+    : `Either file holds your ${countOf(songCount, 'song')} and imports back the same. Setlists, PDFs and MP3s are not in it.`;
 
 const FORMATS = {
   csv: { extension: 'csv', mimeType: 'text/csv', opening: CSV_HEADINGS, between: '', write: songAsCsv },

@@ -9,6 +9,13 @@ export const IMPORT_EXTENSIONS: Record<FileKind, string[]> = {
   mp3: ['.mp3'],
 };
 
+export const IMPORT_CHOICES: { kind: FileKind; title: string; hint: string }[] = [
+  { kind: 'chart', title: 'Chord charts', hint: 'ChordPro, OnSong or text, many at once' },
+  { kind: 'sheet', title: 'Spreadsheet', hint: 'A CSV file with a row for each song' },
+  { kind: 'pdf', title: 'PDF', hint: 'Each file becomes a song' },
+  { kind: 'mp3', title: 'MP3', hint: 'Each joins the song of the same name' },
+];
+
 const FILE_KINDS = Object.keys(IMPORT_EXTENSIONS) as FileKind[];
 const WORKBOOKS = ['.xlsx', '.xlsm', '.xlsb', '.xls', '.ods', '.numbers', '.gsheet'];
 const DOCUMENTS = ['.docx', '.doc', '.odt', '.pages', '.rtf', '.gdoc'];

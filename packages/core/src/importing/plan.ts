@@ -108,7 +108,7 @@ function* planSheet(planning: Planning, { name: file, sheet, mapping }: SheetSou
       first.fault ?? 'No column is set as the title. Choose the one that holds the songs’ titles.',
     );
   if (mapping.hasHeadings && first?.cells.some(hasUnreadableLetters)) remark(errors, SAVE_SHEET_AS_UTF8);
-  if (first && !sheet.foundHeadings && !mapping.hasHeadings)
+  if (first && sheet.knownHeadings === 0 && !mapping.hasHeadings)
     remark(
       warnings,
       'No headings such as “Title” were found, so this row is read as a song. Check the columns.',

@@ -1,5 +1,5 @@
+import { durationLabel, tempoLabel } from '../songs';
 import { countOf, dotted, formatCount } from '../text';
-import { formatLength } from '../time';
 import type { PlannedFiles } from './catalogue';
 import { validRowsIn, type ImportPlan } from './plan';
 import type { Remark, SongDetails } from './types';
@@ -25,11 +25,8 @@ export function previewCounts(plan: ImportPlan): { group: PreviewGroup; count: n
 export const placeOfRemark = ({ file, line }: Remark, namesFile: boolean) =>
   line === null ? file : dotted(namesFile && file, `Line ${line}`);
 
-const timing = ({ tempoBpm, durationSec }: Partial<SongDetails>) =>
-  dotted(
-    typeof tempoBpm === 'number' && `${tempoBpm} BPM`,
-    typeof durationSec === 'number' && formatLength(durationSec),
-  );
+const timing = ({ tempoBpm = null, durationSec = null }: Partial<SongDetails>) =>
+  dotted(tempoLabel({ tempoBpm }), durationLabel({ durationSec }));
 
 const fileNames = (files: PlannedFiles) => dotted(...Object.keys(files)).toUpperCase();
 

@@ -32,7 +32,7 @@ export function readSong(written: WrittenSong, unit: LengthUnit = 'seconds'): Re
   function detail<Value>(field: keyof SongDetails, read: (text: string) => Value | null): Value | null {
     const text = oneLine(written[field]);
     if (!text) return null;
-    const value = text.length > LONGEST_DETAIL ? null : read(text);
+    const value = text.length > LONGEST_DETAIL ? null : read(text.normalize('NFKC'));
     if (value !== null && !problemWith(songFieldSchemas[field], value)) return value;
     warnings.push(`${quoted(text)} is not ${EXPECTED[field]}. It is kept in the notes of ${quoted(title)}.`);
     notes.push(`${FIELD_LABELS[field]}: ${text}`);

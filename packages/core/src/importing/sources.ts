@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { fileProblem, HEAD_BYTES } from '../attachments';
-import type { AttachmentKind } from '../records';
+import { LIMITS, type AttachmentKind } from '../records';
 import { fileKindOf, SAVE_AS_CSV, SAVE_AS_TEXT, whyNotImportable } from './fileKinds';
 import { IMPORT_LIMITS, ImportRefusal, TOO_MANY_SONGS, TOO_MUCH_TEXT } from './limits';
 import { guessMapping, type ColumnMapping } from './sheets/mapping';
@@ -29,6 +29,9 @@ export type Source =
 
 const isText = ({ name }: FileFacts) => ['sheet', 'chart'].includes(fileKindOf(name) ?? '');
 
+export const isTooLarge = (file: FileFacts) =>
+  file.sizeBytes > (isText(file) ? IMPORT_LIMITS.textBytes : LIMITS.fileBytes);
+
 /** Throws an `ImportRefusal` past the limits, before anything is read. */
 export function checkSelection(files: readonly FileFacts[]): void {
   if (files.length > IMPORT_LIMITS.songs) throw new ImportRefusal(TOO_MANY_SONGS);
@@ -37,7 +40,10 @@ export function checkSelection(files: readonly FileFacts[]): void {
 }
 
 /** How much of a file `readSource` needs. Undefined means all of it. */
-export const bytesNeeded = (file: FileFacts) => (isText(file) ? undefined : HEAD_BYTES);
+export function bytesNeeded(file: FileFacts): number | undefined {
+  if (fileKindOf(file.name) === null || isTooLarge(file)) return 0;
+  return isText(file) ? undefined : HEAD_BYTES;
+}
 
 /** What a file that is named as text turns out to be instead. */
 function whyNotText(kind: 'sheet' | 'chart', bytes: Uint8Array): string | null {

@@ -48,9 +48,10 @@ function columnsByContent(sheet: Sheet): Columns {
 }
 
 export function guessMapping(sheet: Sheet): ColumnMapping {
+  const hasHeadings = sheet.knownHeadings > 0;
   return {
-    hasHeadings: sheet.foundHeadings,
-    columns: sheet.foundHeadings ? columnsNamedBy(sheet.rows[0]?.cells ?? []) : columnsByContent(sheet),
+    hasHeadings,
+    columns: hasHeadings ? columnsNamedBy(sheet.rows[0]?.cells ?? []) : columnsByContent(sheet),
   };
 }
 
@@ -70,4 +71,9 @@ export function columnChoices(sheet: Sheet, { hasHeadings }: ColumnMapping): Col
     label: oneLine(samplesOf(headings, column)[0] ?? `Column ${column + 1}`),
     sample: oneLine(samplesOf(songs, column).slice(0, 3).join(', ')),
   }));
+}
+
+export function unusedColumnsNote(choices: ColumnChoice[], { columns }: ColumnMapping): string | null {
+  const unused = choices.filter(({ column, sample }) => sample && !Object.values(columns).includes(column));
+  return unused.length > 0 ? `Not imported: ${unused.map(({ label }) => label).join(', ')}` : null;
 }

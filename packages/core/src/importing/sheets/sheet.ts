@@ -6,7 +6,8 @@ import { parsePiece, readRows, type Row } from './rows';
 export interface Sheet {
   /** From the headings down, or every row when no headings were recognised. */
   rows: Row[];
-  foundHeadings: boolean;
+  /** How many fields the first row names. */
+  knownHeadings: number;
   width: number;
   delimiter: string;
 }
@@ -35,7 +36,8 @@ function closeGapsBeforeQuotes(text: string, delimiter: string): string {
 }
 
 export function* readSheet(fileText: string): Work<Sheet> {
-  const text = fileText.replace(/^"?sep=.*/i, '');
+  // Excel's hint at the delimiter, and the fence around a table that was copied from a chat.
+  const text = fileText.replace(/^("?sep=|```).*/i, '').replace(/\n```\n*$/, '\n');
   const delimiter = chooseDelimiter(text);
   const allRows = yield* readRows(closeGapsBeforeQuotes(text, delimiter), delimiter);
   const headings = findHeadings(allRows);
@@ -43,7 +45,7 @@ export function* readSheet(fileText: string): Work<Sheet> {
   const widest = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   return {
     rows,
-    foundHeadings: headings !== null,
+    knownHeadings: headings?.fieldCount ?? 0,
     width: Math.min(widest, IMPORT_LIMITS.columns),
     delimiter,
   };

@@ -1,0 +1,21 @@
+import { Switch } from 'react-native';
+import { usePalette } from '../../theme';
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function Toggle({ label, value, onChange }: ToggleProps) {
+  const { outline, accent, onSolid } = usePalette();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      trackColor={{ false: outline, true: accent }}
+      thumbColor={onSolid}
+    />
+  );
+}
