@@ -16,10 +16,8 @@ import { useClient } from '../context';
 import { saveFromEditor } from '../library';
 import { editBreak, editSongItem, insertBreak } from './orderActions';
 import { createSetlist, saveSongLengths, saveTiming } from './setlistActions';
-import { useForm } from './useForm';
+import { useSheetForm } from './useSheetForm';
 import type { PlannedSetlist } from './views';
-
-/** Each form starts from what it was mounted with, so mount it anew for each opening. */
 
 export function useNewSetlistForm(
   songIds: readonly string[],
@@ -27,7 +25,7 @@ export function useNewSetlistForm(
   onClose: () => void,
 ) {
   const client = useClient();
-  return useForm(
+  return useSheetForm(
     detailsForm(null),
     (details) => createSetlist(client, details, songIds).then(onCreated),
     onClose,
@@ -37,7 +35,7 @@ export function useNewSetlistForm(
 export function useDetailsForm(setlist: Setlist, onClose: () => void) {
   const { library } = useClient();
   const [opened] = useState(setlist);
-  return useForm(
+  return useSheetForm(
     detailsForm(opened),
     (details) => saveFromEditor(library, 'setlists', opened, details),
     onClose,
@@ -47,7 +45,7 @@ export function useDetailsForm(setlist: Setlist, onClose: () => void) {
 export function useTimingForm({ setlist, plan }: PlannedSetlist, onClose: () => void) {
   const client = useClient();
   const [opened] = useState(() => timingOf(setlist, plan));
-  const form = useForm(
+  const form = useSheetForm(
     timingForm(opened),
     (timing) => saveTiming(client, setlist.id, opened, timing),
     onClose,
@@ -63,7 +61,10 @@ export function useTimingForm({ setlist, plan }: PlannedSetlist, onClose: () => 
 export function useLengthsForm({ plan }: PlannedSetlist, onClose: () => void) {
   const client = useClient();
   const [songs] = useState(() => distinctSongs(plan).filter(({ durationSec }) => durationSec === null));
-  return { songs, form: useForm(lengthsForm(songs), (lengths) => saveSongLengths(client, lengths), onClose) };
+  return {
+    songs,
+    form: useSheetForm(lengthsForm(songs), (lengths) => saveSongLengths(client, lengths), onClose),
+  };
 }
 
 /** The break goes after the given song, or else after the last one, until it is stepped elsewhere. */
@@ -81,7 +82,7 @@ export function useNewBreakForm(
     return place && (() => setAfterId(place.item.id));
   };
   return {
-    form: useForm(
+    form: useSheetForm(
       breakForm(null),
       (values) => insertBreak(client, setlist.id, after?.item.id, values),
       onClose,
@@ -94,13 +95,13 @@ export function useNewBreakForm(
 
 export function useBreakForm(setlistId: string, item: BreakItem, onClose: () => void) {
   const client = useClient();
-  return useForm(breakForm(item), (values) => editBreak(client, setlistId, item.id, values), onClose);
+  return useSheetForm(breakForm(item), (values) => editBreak(client, setlistId, item.id, values), onClose);
 }
 
 export function useNoteForm(setlistId: string, item: SongItem, onClose: () => void) {
   const client = useClient();
   const [{ note: opened }] = useState(item);
-  return useForm(
+  return useSheetForm(
     noteForm(item),
     async ({ note }) => note === opened || editSongItem(client, setlistId, item.id, { note }),
     onClose,

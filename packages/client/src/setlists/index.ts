@@ -1,8 +1,9 @@
 export * from './forms';
 export { addSongs, editSongItem, removeRow } from './orderActions';
-export { copySetlist, deleteSetlist, restoreSetlist, saveSongLengths } from './setlistActions';
+export { copySetlist, saveSongLengths } from './setlistActions';
 export * from './useAddToSetlist';
 export * from './useFit';
-export type { Form } from './useForm';
+export type { SheetForm } from './useSheetForm';
 export * from './useSongPicker';
 export * from './views';
+export * from './useItemKey';

@@ -38,29 +38,6 @@ export async function copySetlist({ library, notices }: Client, setlistId: strin
   return copyId;
 }
 
-export const restoreSetlist = ({ library }: Client, setlistId: string) =>
-  changeRecords(library, 'setlists', [setlistId], { deleted: false });
-
-/** Asks first. Resolves to whether the setlist was deleted. */
-export async function deleteSetlist(
-  client: Client,
-  { id, name }: Pick<Setlist, 'id' | 'name'>,
-): Promise<boolean> {
-  const { library, notices, questions } = client;
-  const confirmed = await questions.confirm({
-    title: `Delete “${name}”?`,
-    message: 'Its songs stay in your library. You can restore it from Recently deleted.',
-    action: 'Delete',
-  });
-  if (!confirmed) return false;
-  await changeRecords(library, 'setlists', [id], { deleted: true });
-  notices.show(`Deleted “${name}”`, {
-    label: 'Undo',
-    run: () => void notices.attempt(restoreSetlist(client, id)),
-  });
-  return true;
-}
-
 function differences<Values extends object>(opened: Values | undefined, saved: Values): Partial<Values> {
   const names = Object.keys(saved) as (keyof Values)[];
   const changed: Partial<Values> = {};

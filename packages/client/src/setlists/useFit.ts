@@ -4,7 +4,7 @@ import { formatLength } from '@downstage/core/time';
 import { useState } from 'react';
 import { useClient } from '../context';
 import { fitSet } from './orderActions';
-import { useSave } from './useForm';
+import { useSave } from './useSave';
 import { useLastPlayed, type PlannedSetlist } from './views';
 
 /** Suggestions for one set. They are worked out once, so that none changes under a finger. */

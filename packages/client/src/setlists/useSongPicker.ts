@@ -1,11 +1,18 @@
-import { lastPlayedLabels, totalsLabel, totalsOf, untimedLabel } from '@downstage/core/setlists';
+import { lastPlayedLabel, totalsLabel, totalsOf, untimedLabel } from '@downstage/core/setlists';
 import { countOf, dotted } from '@downstage/core/text';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useClient } from '../context';
 import { useLibrary } from '../library';
 import { addSongs } from './orderActions';
-import { useSave } from './useForm';
+import { useSave } from './useSave';
 import { useLastPlayed, type PlannedSetlist } from './views';
+
+const LEAVE_QUESTION = {
+  title: 'Leave without adding?',
+  message: 'The songs that you ticked are not in the setlist yet.',
+  action: 'Leave',
+  cancelLabel: 'Keep choosing',
+};
 
 /** A choice of songs that outlasts searches. They join the setlist in the order in which they were ticked. */
 export function useSongPicker({ setlist, plan }: PlannedSetlist, onAdded: () => void) {
@@ -14,6 +21,7 @@ export function useSongPicker({ setlist, plan }: PlannedSetlist, onAdded: () => 
   const played = useLastPlayed(setlist);
   const { saving, save } = useSave();
   const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const isAdded = useRef(false);
   const listedIds = useMemo(() => new Set(plan.songs.map(({ song }) => song.id)), [plan]);
 
   const toggle = useCallback(
@@ -31,11 +39,20 @@ export function useSongPicker({ setlist, plan }: PlannedSetlist, onAdded: () => 
     marksFor: (songId: string) => ({
       position: pickedIds.indexOf(songId) + 1,
       isListed: listedIds.has(songId),
-      ...lastPlayedLabels(played.get(songId)),
+      lastPlayed: lastPlayedLabel(played.get(songId)),
+      wasPlayedHere: Boolean(played.get(songId)?.dayAtThisVenue),
     }),
     summary: dotted(totalsLabel(totals), untimedLabel(totals)),
     addLabel: pickedIds.length > 0 ? `Add ${countOf(pickedIds.length, 'song')}` : 'Add',
     saving,
-    add: () => save(() => addSongs(client, setlist.id, pickedIds).then(onAdded)),
+    add: () =>
+      save(async () => {
+        await addSongs(client, setlist.id, pickedIds);
+        isAdded.current = true;
+        onAdded();
+      }),
+    /** Asks before ticked songs are thrown away. */
+    mayLeave: async () =>
+      isAdded.current || pickedIds.length === 0 || client.questions.confirm(LEAVE_QUESTION),
   };
 }

@@ -1,3 +1,4 @@
+import { durationLabel } from '../songs';
 import { countOf } from '../text';
 import { formatLength, formatTotal } from '../time';
 import { setName } from './labels';
@@ -84,8 +85,7 @@ export function changesFromOriginal(original: ShowPlan, copy: ShowPlan): Setlist
     title: song.title,
     detail,
   });
-  const withLength = (planned: PlannedSong) =>
-    line(planned, planned.song.durationSec === null ? 'Untimed' : formatLength(planned.song.durationSec));
+  const withLength = (planned: PlannedSong) => line(planned, durationLabel(planned.song) ?? 'Untimed');
   const withPlaces = ({ was, now }: Pair) =>
     was.setNumber === now.setNumber
       ? line(now, `No. ${was.number} → No. ${now.number}`)

@@ -1,6 +1,6 @@
 import type { Setlist } from '../records';
-import { compareText, foldText } from '../text';
-import { formatDay } from '../time';
+import { compareText, dotted, foldText } from '../text';
+import { dayParts } from '../time';
 
 export interface LastPlayed {
   day: string;
@@ -37,14 +37,17 @@ export function lastPlayedBySong(
   return played;
 }
 
-/** `atThisVenue` is set apart so that it can stand out: regulars notice a repeat. */
-export function lastPlayedLabels(played: LastPlayed | undefined) {
-  if (!played) return { when: null, atThisVenue: null };
+function shortDay(day: string): string {
+  const { dayOfMonth, month, year } = dayParts(day);
+  return `${dayOfMonth} ${month} ${year}`;
+}
+
+export function lastPlayedLabel(played: LastPlayed | undefined): string | null {
+  if (!played) return null;
   const { day, venue, dayAtThisVenue } = played;
-  const when = `Last played ${formatDay(day)}`;
-  if (dayAtThisVenue === day) return { when, atThisVenue: 'At this venue' };
-  return {
-    when: venue ? `${when} at ${venue}` : when,
-    atThisVenue: dayAtThisVenue && `At this venue on ${formatDay(dayAtThisVenue)}`,
-  };
+  const when = `Last played ${shortDay(day)}`;
+  if (dayAtThisVenue === null) return venue ? `${when} at ${venue}` : when;
+  return dayAtThisVenue === day
+    ? `${when} at this venue`
+    : dotted(when, `here on ${shortDay(dayAtThisVenue)}`);
 }

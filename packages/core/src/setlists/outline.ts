@@ -1,5 +1,6 @@
 import { capoLabel, resolveTransposition } from '../chords';
 import type { SetlistFields, SongItem } from '../records';
+import { durationLabel } from '../songs';
 import { dotted } from '../text';
 import { formatLength, formatTotal } from '../time';
 import { clockAt, endClock, missLabel, setName, totalsLabel, untimedLabel } from './labels';
@@ -70,7 +71,10 @@ type ShowClock = Pick<SetlistFields, 'startTime' | 'gapSec'>;
 export const hasOwnKey = ({ transpose, pickedKey, capo }: SongItem) =>
   (transpose ?? pickedKey ?? capo) !== null;
 
-function gaugeOf({ lengthSec, targetSec }: Pick<PlannedSet, 'lengthSec' | 'targetSec'>): SetGauge | null {
+export function gaugeOf({
+  lengthSec,
+  targetSec,
+}: Pick<PlannedSet, 'lengthSec' | 'targetSec'>): SetGauge | null {
   if (targetSec === null) return null;
   const whole = Math.max(lengthSec, targetSec);
   return {
@@ -100,7 +104,7 @@ function songOutline(planned: PlannedSong, startsAt: string | null): SongOutline
     isOwnKey: hasOwnKey(item),
     details: dotted(capoLabel(resolveTransposition(song, item)), song.artist),
     note: item.note,
-    length: song.durationSec === null ? null : formatLength(song.durationSec),
+    length: durationLabel(song),
     startsAt,
   };
 }
