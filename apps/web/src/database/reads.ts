@@ -1,0 +1,27 @@
+import type { Stored } from '@downstage/client/storage';
+import type { RecordKind } from '@downstage/core/records';
+import type { WholeTransaction } from './schema';
+
+type Reading = WholeTransaction<'readonly' | 'readwrite'>;
+
+export async function readRecords<Kind extends RecordKind>(
+  reading: Reading,
+  kind: Kind,
+  ids: readonly string[] = [],
+) {
+  const store = reading.objectStore<RecordKind>(kind);
+  const found = await Promise.all([...new Set(ids)].map((id) => store.get(id)));
+  return found.filter((record) => record !== undefined) as Stored<Kind>[];
+}
+
+export async function readPendingIds(reading: Reading) {
+  const pending = (kind: RecordKind) => reading.objectStore(kind).index('bySyncState').getAllKeys('pending');
+  return {
+    songs: await pending('songs'),
+    setlists: await pending('setlists'),
+    attachments: await pending('attachments'),
+  };
+}
+
+export const readLink = async (reading: Reading) =>
+  (await reading.objectStore('account').get('link')) ?? null;
