@@ -17,6 +17,7 @@ export class ChartBuilder {
   private readonly header: ChartHeader = {};
   private readonly latest: ChartHeader = {};
   private readonly lines: WrittenLine[] = [];
+  private readonly brackets: WrittenChart['brackets'] = new Map();
   /** A chorus under a plain heading has no closing directive, so a blank line ends it. */
   private chorusEndsAt: 'directive' | 'blank' | null = null;
   private isChorusEmpty = true;
@@ -24,10 +25,14 @@ export class ChartBuilder {
   private recalledSize = 0;
 
   addLyric(text: string): void {
-    this.add(
-      { kind: 'lyric', inChorus: this.chorusEndsAt !== null, segments: splitSegments(text) },
-      text.length,
-    );
+    const segments = splitSegments(text);
+    for (const segment of segments) {
+      if (segment.above === null) continue;
+      const alike = this.brackets.get(segment.above);
+      if (alike) alike.push(segment);
+      else this.brackets.set(segment.above, [segment]);
+    }
+    this.add({ kind: 'lyric', inChorus: this.chorusEndsAt !== null, segments }, text.length);
   }
 
   addText(kind: 'tab' | 'grid' | 'comment' | 'keyChange', text: string): void {
@@ -70,7 +75,7 @@ export class ChartBuilder {
 
   finish(): WrittenChart {
     if (this.lines.at(-1)?.kind === 'blank') this.lines.pop();
-    return { header: this.header, lines: this.lines };
+    return { header: this.header, lines: this.lines, brackets: this.brackets };
   }
 
   private add(line: WrittenLine, size: number): void {

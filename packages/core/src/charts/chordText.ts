@@ -12,9 +12,7 @@ export interface ChordReading {
 const moved = (tokens: Token[], { move, notation }: ChordReading) =>
   tokens.reduce((text, token) => text + moveToken(token, move, notation), '');
 
-export type Bracket = Omit<Segment, 'text'>;
-
-export function showBracket(typed: string, reading: ChordReading): Bracket {
+export function showBracket(typed: string, reading: ChordReading): Omit<Segment, 'text'> {
   if (typed.length > 1 && typed.startsWith('*')) return { above: typed.slice(1).trim(), isCue: true };
   const tokens = readTokens(typed, reading.notation);
   const isCue = tokens.some(isChord) ? tokens.some(isWord) : tokens.some(({ kind }) => kind !== 'sign');
@@ -48,21 +46,31 @@ function bareChordsStart(tokens: Token[]): number {
   return clues.filter(Boolean).length >= 2 ? start : tokens.length;
 }
 
+function proseSpans(text: string, reading: ChordReading): Span[] {
+  // Most comments end in a word, and then the rest need not be read.
+  const endsInWord = readTokens(text.slice(text.lastIndexOf(' ') + 1), reading.notation).some(isWord);
+  const tokens = endsInWord ? [] : readTokens(text, reading.notation);
+  const run = tokens.slice(bareChordsStart(tokens));
+  const runLength = run.reduce((length, token) => length + token.text.length, 0);
+  return [
+    { text: text.slice(0, text.length - runLength), isChord: false },
+    { text: moved(run, reading), isChord: true },
+  ];
+}
+
+function bracketSpan(typed: string, reading: ChordReading): Span {
+  if (typed.startsWith('*')) return { text: typed.slice(1), isChord: false };
+  const tokens = readTokens(typed, reading.notation);
+  return tokens.some(isChord)
+    ? { text: moved(tokens, reading), isChord: true }
+    : { text: `[${typed}]`, isChord: false };
+}
+
 export function commentSpans(comment: string, reading: ChordReading): Span[] {
-  const spans = splitEnclosed(comment, '[', ']').flatMap((part, index): Span | Span[] => {
-    if (index % 2 === 1 && part.startsWith('*')) return { text: part.slice(1), isChord: false };
-    const tokens = readTokens(part, reading.notation);
-    if (index % 2 === 1)
-      return tokens.some(isChord)
-        ? { text: moved(tokens, reading), isChord: true }
-        : { text: `[${part}]`, isChord: false };
-    const start = bareChordsStart(tokens);
-    return [
-      { text: moved(tokens.slice(0, start), { ...reading, move: null }), isChord: false },
-      { text: moved(tokens.slice(start), reading), isChord: true },
-    ];
-  });
-  return spans.filter(({ text }) => text !== '').map(keptApart);
+  return splitEnclosed(comment, '[', ']')
+    .flatMap((part, index) => (index % 2 === 0 ? proseSpans(part, reading) : bracketSpan(part, reading)))
+    .filter(({ text }) => text !== '')
+    .map(keptApart);
 }
 
 /** Without its brackets, a chord needs a space between it and a word or chord that it touched. */

@@ -30,10 +30,9 @@ const HIDDEN = new RegExp(
     'ccli.*|book|keywords?|tag|topic|sort(?:title|artist)|composer|lyricist|arranger|copyright|album|year',
   ].join('|')})$`,
 );
-const SECTION_EDGE = /^(start|end)_of_(.+)/;
-// A name may end in a selector, as "comment-guitar" does.
-const NAME = /^(\w+)(?:-[\w!]+)?(?:\s*:|\s|$)/;
-const SPACED_SECTION_EDGE = /^(start|end)[ -]of[ -](?=(?:chorus|verse|bridge|tab|grid)\b)/i;
+const SECTION_EDGE = /^(start|end).of.(.+)/;
+// People also type "start of chorus". A name may end in a selector, as "comment-guitar" does.
+const NAME = /^((?:start|end)[ -]of[ -](?:chorus|verse|bridge|tab|grid)|\w+)(?:-[\w!]+)?(?:\s*:|\s|$)/i;
 const LABEL_ATTRIBUTE = /\blabel=(?:"([^"]*)"|'([^']*)'|(\S+))/i;
 
 const labelIn = (value: string) =>
@@ -55,7 +54,7 @@ function fieldDirective({ name, value }: { name: string; value: string }): Direc
 /** Reads what stands between a pair of braces. */
 export function readDirective(inside: string): Directive {
   const text = inside.trim();
-  const { name, value } = nameAndValue(text.replace(SPACED_SECTION_EDGE, '$1_of_'));
+  const { name, value } = nameAndValue(text);
   if (name === 'meta') return fieldDirective(nameAndValue(value)) ?? { kind: 'hidden' };
   if (name === 'chorus') return { kind: 'recall', label: labelIn(value) };
   if (name === 'new_song') return { kind: 'newSong' };

@@ -15,6 +15,7 @@ const NUMBERING = '\\.?(?: ?\\d{1,2}[a-z]?| [a-z]| [ivx]{2,4})?(?: \\(?(?:[x×] 
 const SECTION_NAME = new RegExp(`^${QUALIFIER}(?:${SECTION})${NUMBERING}$`, 'i');
 const BARE_HEADING = new RegExp(`^(?:${COMMON_SECTION})(?: \\d{1,2})?$`, 'i');
 const CHORUS_NAME = new RegExp(`^${QUALIFIER}(?:${CHORUS})(?![a-z])`, 'i');
+const LONGEST_HEADING = 200;
 const LONE_BRACKET = /^\[([^[\]*][^[\]]*)\]:?$/;
 
 export const isSectionName = (text: string) => SECTION_NAME.test(text);
@@ -22,13 +23,14 @@ export const namesChorus = (heading: string) => CHORUS_NAME.test(heading);
 
 /** The heading that a trimmed line is, as "[Chorus]" and "Verse 2:" are, or null. */
 export function readHeading(line: string): string | null {
-  if (line.startsWith('[')) {
+  if (line.length > LONGEST_HEADING) return null;
+  if (line[0] === '[') {
     const inside = LONE_BRACKET.exec(line)?.[1]?.trim();
     if (!inside) return null;
     if (isSectionName(inside)) return inside;
     return readWordless(inside) || readTokens(inside, 'letters').some(isChord) ? null : inside;
   }
-  if (!line.endsWith(':')) return BARE_HEADING.test(line) && /^[A-Z]/.test(line) ? line : null;
+  if (line[line.length - 1] !== ':') return BARE_HEADING.test(line) && /^[A-Z]/.test(line) ? line : null;
   const name = line.slice(0, -1).trimEnd();
   return isSectionName(name) ? name : null;
 }

@@ -27,3 +27,15 @@ export function readOnSongLine(line: string): Directive | null {
   const value = match[2]?.trim() ?? '';
   return field && (LOOKS_RIGHT[field]?.(value) ?? true) ? { kind: 'field', field, value } : null;
 }
+
+const PLAIN_WORDS = /^[^#[{:\s][^[{:]*$/;
+
+/** An OnSong file may open with a bare title and artist, right above its tagged lines. One field a line. */
+export function untaggedHeader(lines: string[]): Directive[] {
+  const count = lines.slice(0, 3).findIndex((line) => !PLAIN_WORDS.test(line));
+  const firstTag = count > 0 ? readOnSongLine(lines[count] ?? '') : null;
+  if (!firstTag || (firstTag.kind === 'field' && firstTag.field === 'title')) return [];
+  return lines
+    .slice(0, count)
+    .map((line, index) => ({ kind: 'field', field: index === 0 ? 'title' : 'artist', value: line.trim() }));
+}

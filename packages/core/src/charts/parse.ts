@@ -1,11 +1,12 @@
 import { ChartBuilder } from './ChartBuilder';
 import { blockKind, directivesIn, readDirective } from './directives';
 import { readHeading } from './headings';
-import { readOnSongLine } from './onSong';
+import { readOnSongLine, untaggedHeader } from './onSong';
 import { isRemark, splitEnclosed, splitLines } from './source';
 import type { WrittenChart } from './types';
 
-const MARKUP = /[[{]/;
+/** Tags that have no meaning here, such as "Flow:", may stand among those of an OnSong header. */
+const ANY_TAG = /^[\w ]{1,20}: /;
 
 /** Whether the next section directive closes a tab or a grid. */
 function blockIsClosed(lines: string[], from: number): boolean {
@@ -18,58 +19,59 @@ function blockIsClosed(lines: string[], from: number): boolean {
   return false;
 }
 
-/** OnSong files may open with a bare title and artist, right above their tagged lines. */
-function untaggedHeader(lines: string[]): string[] {
-  const top = lines.slice(0, 3).map((line) => line.trim());
-  const untagged = top.slice(0, Math.max(top.findIndex(readOnSongLine), 0));
-  const isPlain = (line: string) =>
-    line !== '' && !MARKUP.test(line) && !isRemark(line) && !line.includes(':');
-  return untagged.every(isPlain) && !top.some((line) => /^title ?:/i.test(line)) ? untagged : [];
+/** Decides what each line of the text is, and hands it to a builder. */
+class Parser {
+  readonly builder = new ChartBuilder();
+  private isPastHeader = false;
+  private isInClosedBlock = false;
+
+  read(lines: string[], from: number): void {
+    for (let index = from; index < lines.length; index++) {
+      const line = lines[index] ?? '';
+      const trimmed = line.trim();
+      if (trimmed === '') this.readBlank(lines, index);
+      else if (isRemark(line)) continue;
+      else if (line.includes('{')) this.readDirectives(line);
+      else this.readText(line, trimmed);
+    }
+  }
+
+  /** A tab or a grid that is never closed ends at a blank line, rather than swallowing the rest of the song. */
+  private readBlank(lines: string[], index: number): void {
+    if (this.builder.block) this.isInClosedBlock ||= blockIsClosed(lines, index);
+    if (!this.isInClosedBlock) this.builder.block = null;
+    this.builder.addBlank();
+  }
+
+  private readDirectives(line: string): void {
+    splitEnclosed(line, '{', '}').forEach((part, index) => {
+      if (index % 2 === 0) return this.readText(part, part.trim());
+      const directive = readDirective(part);
+      if (directive.kind === 'start') this.isInClosedBlock = false;
+      this.builder.apply(directive);
+    });
+  }
+
+  private readText(text: string, trimmed: string): void {
+    const { builder } = this;
+    if (trimmed === '') return;
+    if (builder.block) return builder.addText(builder.block, text.trimEnd());
+    const tagged = this.isPastHeader ? null : readOnSongLine(trimmed);
+    if (tagged) return builder.apply(tagged);
+
+    const heading = readHeading(trimmed);
+    this.isPastHeader ||= heading !== null || !ANY_TAG.test(trimmed);
+    if (heading === null) builder.addLyric(trimmed);
+    else builder.addHeading(heading);
+  }
 }
 
 /** Reads a chart's structure and leaves its chords as typed. It accepts any text, in time linear in its length. */
 export function parseChart(lyrics: string): WrittenChart {
   const lines = splitLines(lyrics);
-  const builder = new ChartBuilder();
-  let isPastHeader = false;
-  let isInClosedBlock = false;
-
-  function readText(text: string): void {
-    if (builder.block) return builder.addText(builder.block, text.trimEnd());
-    const trimmed = text.trim();
-    if (trimmed === '') return;
-    const tagged = isPastHeader ? null : readOnSongLine(trimmed);
-    if (tagged) return builder.apply(tagged);
-
-    const heading = readHeading(trimmed);
-    // Tags that have no meaning here, such as "Flow:", may stand among those that do.
-    isPastHeader ||= heading !== null || !/^[\w ]{1,20}: /.test(trimmed);
-    if (heading === null) builder.addLyric(trimmed);
-    else builder.addHeading(heading);
-  }
-
-  function readPart(part: string, index: number): void {
-    if (index % 2 === 0) return readText(part);
-    const directive = readDirective(part);
-    if (directive.kind === 'start') isInClosedBlock = false;
-    builder.apply(directive);
-  }
-
+  const parser = new Parser();
   const untagged = untaggedHeader(lines);
-  untagged.forEach((value, index) =>
-    builder.apply({ kind: 'field', field: index ? 'artist' : 'title', value }),
-  );
-
-  for (let index = untagged.length; index < lines.length; index++) {
-    const line = lines[index] ?? '';
-    if (line.trim() === '') {
-      // A tab that is never closed ends here, rather than swallowing the rest of the song.
-      if (builder.block) isInClosedBlock ||= blockIsClosed(lines, index);
-      if (!isInClosedBlock) builder.block = null;
-      builder.addBlank();
-    } else if (isRemark(line)) continue;
-    else if (line.includes('{')) splitEnclosed(line, '{', '}').forEach(readPart);
-    else readText(line);
-  }
-  return builder.finish();
+  untagged.forEach((field) => parser.builder.apply(field));
+  parser.read(lines, untagged.length);
+  return parser.builder.finish();
 }

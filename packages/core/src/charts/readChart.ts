@@ -1,7 +1,7 @@
 import { capoLabel, chordMove, parseKey, soundingKey, type Transposition } from '../chords';
-import { commentSpans, gridSpans, showBracket, type Bracket, type ChordReading } from './chordText';
+import { commentSpans, gridSpans, showBracket, type ChordReading } from './chordText';
 import { parseChart } from './parse';
-import type { Chart, ChartLine, Segment, WrittenChart, WrittenLine } from './types';
+import type { Chart, ChartLine, WrittenChart, WrittenLine } from './types';
 import { withoutChords } from './withoutChords';
 import { keyFromChords, notationOf, writtenCapo, writtenKey } from './written';
 
@@ -34,40 +34,37 @@ function joinStaves(lines: ChartLine[]): ChartLine[] {
   });
 }
 
+function showLine(line: WrittenLine, reading: ChordReading, value: Transposition): ChartLine {
+  const { inChorus } = line;
+  switch (line.kind) {
+    case 'lyric':
+    case 'blank':
+      return line;
+    case 'comment':
+      return { kind: 'comment', inChorus, spans: commentSpans(line.text, reading) };
+    case 'grid':
+      return { kind: 'grid', inChorus, spans: gridSpans(line.text, reading) };
+    case 'keyChange': {
+      const heard: ChordReading = { notation: 'letters', move: chordMove({ ...value, capo: 0 }, 0) };
+      const { above } = showBracket(parseKey(line.text, reading.notation) ?? line.text, heard);
+      return { kind: 'comment', inChorus, spans: [{ text: `Key: ${above}`, isChord: false }] };
+    }
+    default:
+      return { kind: line.kind, inChorus, text: line.text };
+  }
+}
+
+/** Uses the written chart up: its segments become the shown ones. */
 function showLines(chart: WrittenChart, value: Transposition): ChartLine[] {
   const reading = chordReading(chart, value);
-  // A song repeats a handful of chords, so each is read and moved once.
-  const brackets = new Map<string, Bracket>();
-
-  function showSegment(segment: Segment): Segment {
-    if (segment.above === null) return segment;
-    let bracket = brackets.get(segment.above);
-    if (!bracket) brackets.set(segment.above, (bracket = showBracket(segment.above, reading)));
-    return { above: bracket.above, isCue: bracket.isCue, text: segment.text };
-  }
-
-  function showLine(line: WrittenLine): ChartLine {
-    const { inChorus } = line;
-    switch (line.kind) {
-      case 'lyric':
-        return { kind: 'lyric', inChorus, segments: line.segments.map(showSegment) };
-      case 'comment':
-        return { kind: 'comment', inChorus, spans: commentSpans(line.text, reading) };
-      case 'grid':
-        return { kind: 'grid', inChorus, spans: gridSpans(line.text, reading) };
-      case 'keyChange': {
-        const heard: ChordReading = { notation: 'letters', move: chordMove({ ...value, capo: 0 }, 0) };
-        const { above } = showBracket(parseKey(line.text, reading.notation) ?? line.text, heard);
-        return { kind: 'comment', inChorus, spans: [{ text: `Key: ${above}`, isChord: false }] };
-      }
-      case 'blank':
-        return line;
-      default:
-        return { kind: line.kind, inChorus, text: line.text };
+  chart.brackets.forEach((segments, typed) => {
+    const { above, isCue } = showBracket(typed, reading);
+    for (const segment of segments) {
+      segment.above = above;
+      segment.isCue = isCue;
     }
-  }
-
-  return joinStaves(chart.lines.map(showLine));
+  });
+  return joinStaves(chart.lines.map((line) => showLine(line, reading, value)));
 }
 
 /** A song's text as it is to be drawn. It never throws and never drops a sung word. */

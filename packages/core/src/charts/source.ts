@@ -11,20 +11,25 @@ export function splitLines(text: string): string[] {
 }
 
 /** A line for the file's author alone. "#1" starts a lyric. */
-export const isRemark = (line: string) => line.startsWith('#') && !/^#\d/.test(line);
+export const isRemark = (line: string) => line[0] === '#' && !/^#\d/.test(line);
 
-/**
- * Cuts a line at each pair of brackets or braces. Even entries are the text outside, odd ones the text inside.
- * A half with no partner stays in the text outside.
- */
+/** Where the next pair of brackets or braces opens, or -1. A half with no partner is passed over. */
+function nextPair(line: string, from: number, opener: string, closer: string): number {
+  let open = line.indexOf(opener, from);
+  for (let index = open + 1; open !== -1 && index < line.length; index++) {
+    if (line[index] === closer) return open;
+    if (line[index] === opener) open = index;
+  }
+  return -1;
+}
+
+/** Cuts a line at each pair. Even entries are the text outside, odd ones the text inside. */
 export function splitEnclosed(line: string, opener: string, closer: string): string[] {
   const parts: string[] = [];
   let taken = 0;
-  for (let open = line.indexOf(opener); open !== -1; open = line.indexOf(opener, taken)) {
+  for (let open; (open = nextPair(line, taken, opener, closer)) !== -1;) {
     const close = line.indexOf(closer, open);
-    if (close === -1) break;
-    const innermost = line.lastIndexOf(opener, close);
-    parts.push(line.slice(taken, innermost), line.slice(innermost + 1, close));
+    parts.push(line.slice(taken, open), line.slice(open + 1, close));
     taken = close + 1;
   }
   parts.push(line.slice(taken));
@@ -32,10 +37,15 @@ export function splitEnclosed(line: string, opener: string, closer: string): str
 }
 
 export function splitSegments(line: string): Segment[] {
-  const parts = splitEnclosed(line, '[', ']');
-  const segments: Segment[] = parts[0] ? [{ above: null, isCue: false, text: parts[0] }] : [];
-  for (let index = 1; index < parts.length; index += 2)
-    segments.push({ above: parts[index]?.trim() || null, isCue: false, text: parts[index + 1] ?? '' });
+  let open = nextPair(line, 0, '[', ']');
+  const lead = open === -1 ? line : line.slice(0, open);
+  const segments: Segment[] = lead === '' ? [] : [{ above: null, isCue: false, text: lead }];
+  while (open !== -1) {
+    const close = line.indexOf(']', open);
+    const above = line.slice(open + 1, close).trim() || null;
+    open = nextPair(line, close, '[', ']');
+    segments.push({ above, isCue: false, text: line.slice(close + 1, open === -1 ? line.length : open) });
+  }
   return segments;
 }
 

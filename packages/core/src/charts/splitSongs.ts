@@ -1,6 +1,7 @@
 import { isRemark, splitLines } from './source';
 
-const NEW_SONG = /\{\s*(?:new_song|ns)(?:[:\s][^{}]*)?\}/i;
+// A remark is matched too, so that a {new_song} inside one is passed over.
+const REMARK_OR_SONG_END = /^#(?!\d).*|(\{[ \t]*(?:new_song|ns)(?:[: \t][^{}\r\n]*)?\}|(?![^]))/gim;
 
 export interface SongText {
   /** The line of the file that the song starts on, counted from 1. */
@@ -8,21 +9,20 @@ export interface SongText {
   text: string;
 }
 
-/** Cuts a file at each `{new_song}`. A part with nothing but blank lines and remarks is no song. */
-export function splitSongs(file: string): SongText[] {
-  const parts = [{ line: 1, lines: [] as string[] }];
-  splitLines(file).forEach((line, index) => {
-    (isRemark(line) ? [line] : line.split(NEW_SONG)).forEach((piece, position) => {
-      if (position > 0) parts.push({ line: index + 1, lines: [] });
-      parts.at(-1)?.lines.push(piece);
-    });
-  });
+const isFilled = (line: string) => line.trim() !== '';
 
-  const isFilled = (line: string) => line.trim() !== '';
-  return parts
-    .filter(({ lines }) => lines.some((line) => isFilled(line) && !isRemark(line)))
-    .map(({ line, lines }) => {
+/** Cuts a file at each `{new_song}`, one song at a time. A part with only blank lines and remarks is no song. */
+export function* splitSongs(file: string): Generator<SongText> {
+  let taken = 0;
+  let line = 1;
+  for (const { 1: songEnd, index } of file.matchAll(REMARK_OR_SONG_END)) {
+    if (songEnd === undefined) continue;
+    const lines = splitLines(file.slice(taken, index));
+    if (lines.some((text) => isFilled(text) && !isRemark(text))) {
       const first = lines.findIndex(isFilled);
-      return { line: line + first, text: lines.slice(first).join('\n').trimEnd() };
-    });
+      yield { line: line + first, text: lines.slice(first).join('\n').trimEnd() };
+    }
+    taken = index + songEnd.length;
+    line += lines.length - 1;
+  }
 }

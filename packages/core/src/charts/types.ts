@@ -59,4 +59,6 @@ export type WrittenLine =
 export interface WrittenChart {
   header: ChartHeader;
   lines: WrittenLine[];
+  /** The segments under each distinct bracket. A song repeats a handful of chords, so each is read once. */
+  brackets: Map<string, Segment[]>;
 }

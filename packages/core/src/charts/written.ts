@@ -1,22 +1,22 @@
 import { detectNotation, guessKey, isChord, parseKey, readTokens, type Notation } from '../chords';
 import { LIMITS } from '../records/limits';
 import { splitSegments } from './source';
-import type { Segment, WrittenChart } from './types';
+import type { WrittenChart, WrittenLine } from './types';
 
-/** Every bracket and grid line, in order. */
-function chordTexts({ lines }: WrittenChart): string[] {
-  const texts: string[] = [];
-  const collect = ({ above }: Segment) => above !== null && !above.startsWith('*') && texts.push(above);
-  lines.forEach((line) => {
-    if (line.kind === 'lyric') line.segments.forEach(collect);
-    else if (line.kind === 'comment') splitSegments(line.text).forEach(collect);
-    else if (line.kind === 'grid') texts.push(line.text);
-  });
-  return texts;
+const isNotCue = (bracket: string) => !bracket.startsWith('*');
+
+/** The parts of a line that may hold chords. */
+function chordTexts(line: WrittenLine): string[] {
+  if (line.kind === 'grid') return [line.text];
+  const segments =
+    line.kind === 'lyric' ? line.segments : line.kind === 'comment' ? splitSegments(line.text) : [];
+  return segments.flatMap(({ above }) => above ?? []);
 }
 
-export function notationOf(chart: WrittenChart): Notation {
-  return detectNotation([...new Set(chordTexts(chart))]);
+/** Sung lines decide. Only a chart with no chords in those is judged by its grids and comments. */
+export function notationOf({ brackets, lines }: WrittenChart): Notation {
+  const texts = brackets.size > 0 ? [...brackets.keys()] : lines.flatMap(chordTexts);
+  return detectNotation(texts.filter(isNotCue));
 }
 
 export function writtenKey(chart: WrittenChart): string | null {
@@ -33,6 +33,9 @@ export function writtenCapo({ header }: WrittenChart): number | null {
 
 export function keyFromChords(chart: WrittenChart): string | null {
   const notation = notationOf(chart);
-  const chords = chordTexts(chart).flatMap((text) => readTokens(text, notation).filter(isChord));
+  const chords = chart.lines
+    .flatMap(chordTexts)
+    .filter(isNotCue)
+    .flatMap((text) => readTokens(text, notation).filter(isChord));
   return guessKey(chords, notation, writtenCapo(chart) ?? 0);
 }

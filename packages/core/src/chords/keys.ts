@@ -32,12 +32,14 @@ export function usualKey({ tonic, isMinor }: Key, semitones: number): Key {
   return { tonic: moveNote(tonic, bySemitones(semitones, isMinor ? USUAL_MINORS : USUAL_MAJORS)), isMinor };
 }
 
+const STORED_KEY = /^[A-G][#b]?m?$/;
 const TYPED_KEY =
   /^(d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si|[a-h])[ -]?(?:([#♯]|sharp|is)|([b♭]|flat|es|(?<=[ae])s))?[ -]?(?:(m|mi|min|minor|moll|menor|mineur|minore|-)|maj|major|dur|mayor|maior|majeur|maggiore)?\.?$/i;
 const LONGEST_TYPED_KEY = 40;
 
 /** A key as people type it ("Cmin", "F♯ minor", "bb", "[G]", "H-Dur", "Sol") in the stored form, or null. */
 export function parseKey(text: string, notation: Notation = 'letters'): string | null {
+  if (notation !== 'german' && STORED_KEY.test(text)) return text;
   const typed = text.trim();
   if (typed.length > LONGEST_TYPED_KEY) return null;
   const match = TYPED_KEY.exec(typed.replace(/^\[\s*|\s*\]$/g, '').replace(/\s+/g, ' '));

@@ -25,7 +25,7 @@ export interface Move {
 const SHARP = 7;
 const LETTERS = ['F', 'C', 'G', 'D', 'A', 'E', 'B'];
 const SYLLABLES = ['Fa', 'Do', 'Sol', 'Re', 'La', 'Mi', 'Si'];
-const SYLLABLE = /^(?:(fa|fá)|(do|dó)|(sol)|(re|ré)|(la|lá)|(mi)|(si))/i;
+const SYLLABLE = /^(?:(f[aá])|(d[oó])|(sol)|(r[eé])|(l[aá])|(mi)|(si))/i;
 const B_NATURAL = 5;
 const B_FLAT = B_NATURAL - SHARP;
 
@@ -55,7 +55,7 @@ function readAccidental(sign: string): number {
 
 /** Reads a name that is already known to be a note, such as "F#", "B♭", "H", "Es" or "Sol". */
 export function readNote(name: string, notation: Notation = 'letters'): Note {
-  const syllable = SYLLABLE.exec(name);
+  const syllable = name.length > 1 && SYLLABLE.exec(name);
   if (syllable) return syllable.indexOf(syllable[0], 1) - 2 + readAccidental(name.slice(syllable[0].length));
 
   const letter = name.charAt(0).toUpperCase();
@@ -75,7 +75,7 @@ const CAPITAL_SYLLABLES = SYLLABLES.map((syllable) => syllable.toUpperCase());
 /** Moves a written note, and names the result the way the note was written. */
 export function moveNoteName(name: string, move: Move, notation: Notation): string {
   const note = moveNote(readNote(name, notation), move);
-  const syllable = SYLLABLE.exec(name)?.[0];
+  const syllable = notation === 'solfege' && SYLLABLE.exec(name)?.[0];
   if (syllable) return spell(note, syllable === syllable.toUpperCase() ? CAPITAL_SYLLABLES : SYLLABLES);
   if (notation === 'german' && note === B_NATURAL) return 'H';
   if (notation === 'german' && note === B_FLAT) return 'B';
