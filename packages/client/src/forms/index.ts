@@ -1,1 +1,3 @@
+export * from './discardQuestion';
+export * from './fieldProps';
 export * from './useForm';

@@ -1,10 +1,10 @@
 import { convertPaste } from '@downstage/core/charts';
 import type { Song } from '@downstage/core/records';
-import { readSongForm, songToForm, touchedFields } from '@downstage/core/songs';
+import { changedTexts, readSongForm, songToForm } from '@downstage/core/songs';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FileChoices } from '../attachments';
 import { useClient } from '../context';
-import { useForm } from '../forms';
+import { DISCARD_QUESTION, useForm } from '../forms';
 import { readDraft, writeDraft, type Draft } from './drafts';
 import { saveSong } from './saveSong';
 
@@ -37,7 +37,7 @@ export function useSongEditor(song: Song | null) {
     },
   });
   const { texts } = form;
-  const isTyped = touchedFields(opened, texts).length > 0;
+  const isTyped = Object.keys(changedTexts(songToForm(opened), texts)).length > 0;
 
   const restoreDraft = useEffectEvent((draft: Draft | undefined) => {
     if (!draft || isTyped) return;
@@ -73,15 +73,22 @@ export function useSongEditor(song: Song | null) {
     conversion:
       converted === null ? null : { apply: () => setLyrics(converted), dismiss: () => setConverted(null) },
 
+    /** Saves and carries on from the saved version, with whatever was typed meanwhile. */
+    async saveAndStay(): Promise<string | null> {
+      const id = await form.submit();
+      if (!id) return null;
+      const [saved = null] = await client.library.readSongs([id]);
+      isFinished.current = false;
+      setOpened(saved);
+      setFiles({});
+      form.setTexts((latest) => ({ ...songToForm(saved), ...changedTexts(texts, latest) }));
+      return id;
+    },
+
     /** Whether the editor may close: at once after a save, and otherwise only if the user says so. */
     async mayLeave(): Promise<boolean> {
       if (isFinished.current) return true;
-      const discards = await client.questions.confirm({
-        title: 'Discard your changes?',
-        message: 'What you changed here has not been saved.',
-        action: 'Discard',
-        cancelLabel: 'Keep editing',
-      });
+      const discards = await client.questions.confirm(DISCARD_QUESTION);
       if (discards) finish();
       return discards;
     },

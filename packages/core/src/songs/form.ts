@@ -31,6 +31,8 @@ const formSchema = z.object({
   lyrics: songFieldSchemas.lyrics,
 });
 
+const FIELDS = formSchema.keyof().options;
+
 export type SongFormField = keyof typeof formSchema.shape;
 export type SongForm = Record<SongFormField, string>;
 
@@ -46,10 +48,11 @@ export function songToForm(song: Song | null): SongForm {
   };
 }
 
-export function touchedFields(opened: Song | null, form: SongForm): SongFormField[] {
-  const untouched = songToForm(opened);
-  return formSchema.keyof().options.filter((field) => form[field] !== untouched[field]);
-}
+const changedFields = (before: SongForm, after: SongForm) =>
+  FIELDS.filter((field) => before[field] !== after[field]);
+
+export const changedTexts = (before: SongForm, after: SongForm): Partial<SongForm> =>
+  Object.fromEntries(changedFields(before, after).map((field) => [field, after[field]]));
 
 /** Checks every field, and gives only those that the user changed. */
 export function readSongForm(
@@ -58,7 +61,8 @@ export function readSongForm(
 ): FormReading<SongFormField, Partial<SongFields>> {
   const reading = readForm(formSchema, form);
   if ('errors' in reading) return reading;
+  const touched = changedFields(songToForm(opened), form);
   return {
-    value: Object.fromEntries(touchedFields(opened, form).map((field) => [field, reading.value[field]])),
+    value: Object.fromEntries(touched.map((field) => [field, reading.value[field]])),
   };
 }

@@ -20,4 +20,4 @@ export { Loading, StateCard } from './StateCard';
 export { Tile } from './Tile';
 export { TopLayer } from './TopLayer';
 export { Touchable } from './Touchable';
-export { fieldProps } from './fieldProps';
+export { Toggle } from './Toggle';

@@ -1,0 +1,54 @@
+import type { SongSearch } from '@downstage/client/songs';
+import { GAPS } from '@downstage/core/design';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StateCard } from '../ui';
+import { useSongRowHeight } from './SongRow';
+
+interface SongListProps {
+  search: SongSearch;
+  /** The list returns to its top when this changes. */
+  resetKey: string;
+  /** Draws a SongRow. */
+  renderSong: (songId: string, lyricQuery: string | null) => ReactElement;
+}
+
+const idOf = (id: string) => id;
+
+function NoMatches() {
+  return (
+    <View style={styles.empty}>
+      <StateCard
+        icon={SearchX}
+        title="No songs match"
+        message="Try fewer words, or a line that you remember."
+      />
+    </View>
+  );
+}
+
+export function SongList({ search, resetKey, renderSong }: SongListProps) {
+  const list = useRef<FlatList<string>>(null);
+  const rowHeight = useSongRowHeight();
+  const rowsOnScreen = Math.ceil(useWindowDimensions().height / rowHeight);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  return (
+    <FlatList
+      ref={list}
+      testID="song-list"
+      aria-busy={!search.settled}
+      data={search.ids}
+      keyExtractor={idOf}
+      renderItem={({ item, index }) => renderSong(item, search.lyricQueryFor(index))}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      initialNumToRender={rowsOnScreen}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={search.settled ? NoMatches : null}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: GAPS.large }, empty: { padding: GAPS.page } });
