@@ -1,13 +1,11 @@
-import { READING_WIDTH } from '../../theme';
-
 /** The height of a row of words or of chords. React Native multiplies it by the system's text size. */
 export const chartLineHeight = (fontSize: number) => fontSize * 1.25;
 
-/** Page margins, a card's padding and a chorus's indent together. */
+/** The widest page margins and a chorus's indent together. */
 const MOST_INSET = 96;
 /** In ems: wider than the average of a line in capitals. */
 const WIDE_CHARACTER = 0.72;
 
 /** How many characters are sure to fit a row, known before anything has been laid out. */
-export const columnsSureToFit = (windowWidth: number, drawnFontSize: number) =>
-  Math.floor((Math.min(windowWidth, READING_WIDTH) - MOST_INSET) / (drawnFontSize * WIDE_CHARACTER));
+export const columnsSureToFit = (pageWidth: number, drawnFontSize: number) =>
+  Math.floor((pageWidth - MOST_INSET) / (drawnFontSize * WIDE_CHARACTER));
