@@ -18,6 +18,7 @@ export function WebView({ url, onError }: WebViewProps) {
         flex: 1,
         overflow: 'auto',
         padding: 20,
+        colorScheme: 'light',
         background: 'white',
         color: '#222',
         userSelect: 'text',

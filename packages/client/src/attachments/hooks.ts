@@ -1,5 +1,6 @@
 import { ATTACHMENT_FIELD, ATTACHMENT_KINDS } from '@downstage/core/attachments';
 import type { SongSummary } from '@downstage/core/library';
+import type { Whereabouts } from '@downstage/core/media';
 import type { AttachmentKind } from '@downstage/core/records';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -8,14 +9,8 @@ import { useLibrary } from '../library';
 import type { Stored } from '../storage';
 import { localPathOf } from './localFiles';
 
-export interface FileStatus {
+export interface FileStatus extends Whereabouts {
   attachment: Stored<'attachments'>;
-  onDevice: boolean;
-  uploadState: 'pending' | 'uploading' | 'done' | 'failed';
-  /** From 0 to 1 while the file goes up or comes down. */
-  progress: number | null;
-  /** Why its last transfer failed. */
-  problem: string | null;
 }
 
 /** Null without an id, and while the attachment's record has not reached this device. */

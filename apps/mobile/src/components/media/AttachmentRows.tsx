@@ -46,6 +46,12 @@ function AttachmentRow({ kind, draft }: { kind: AttachmentKind; draft: Attachmen
 
   return (
     <>
+      {/* Above the row, since below it may be off the screen. */}
+      {!!refusal && (
+        <View style={styles.refusal}>
+          <Banner text={refusal} />
+        </View>
+      )}
       <Row
         icon={ICONS[kind]}
         title={title}
@@ -55,10 +61,9 @@ function AttachmentRow({ kind, draft }: { kind: AttachmentKind; draft: Attachmen
       >
         {retry && <Button kind="plain" label="Retry" onPress={() => retry()} />}
       </Row>
-      {(progress !== null || !!refusal) && (
-        <View style={styles.below}>
-          {progress !== null && <ProgressBar fraction={progress} label={title} />}
-          {!!refusal && <Banner text={refusal} />}
+      {progress !== null && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={progress} label={title} />
         </View>
       )}
       <MenuSheet visible={choosing} title={title} actions={actions} onClose={() => setChoosing(false)} />
@@ -68,5 +73,6 @@ function AttachmentRow({ kind, draft }: { kind: AttachmentKind; draft: Attachmen
 }
 
 const styles = StyleSheet.create({
-  below: { gap: GAPS.small, paddingHorizontal: GAPS.medium, paddingBottom: GAPS.medium },
+  refusal: { padding: GAPS.medium, paddingBottom: 0 },
+  progress: { padding: GAPS.medium, paddingTop: 0 },
 });

@@ -18,27 +18,31 @@ export function PdfCard({ attachmentId }: { attachmentId: string }) {
 function Pager({ attachmentId }: { attachmentId: string }) {
   const styles = useStyles();
   const [page, setPage] = useState(1);
-  const [pageCount, setPageCount] = useState(0);
+  const [pageCount, setPageCount] = useState<number | null>(null);
+  // Without pages there is only a message, which has a card of its own.
+  const hasPages = pageCount !== 0;
   return (
-    <View style={styles.card}>
-      <View style={styles.buttons}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous page"
-          disabled={page <= 1 || pageCount === 0}
-          onPress={() => setPage(page - 1)}
-        />
-        <Label variant="label" tone="second" figures>
-          {pageCount > 0 ? pageLabel(page, pageCount) : 'PDF'}
-        </Label>
-        <IconButton
-          icon={ChevronRight}
-          label="Next page"
-          disabled={page >= pageCount}
-          onPress={() => setPage(page + 1)}
-        />
-      </View>
-      <View style={styles.paper}>
+    <View style={hasPages ? styles.card : styles.message}>
+      {hasPages && (
+        <View style={styles.buttons}>
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous page"
+            disabled={page <= 1}
+            onPress={() => setPage(page - 1)}
+          />
+          <Label variant="label" tone="second" figures>
+            {pageCount === null ? '' : pageLabel(page, pageCount)}
+          </Label>
+          <IconButton
+            icon={ChevronRight}
+            label="Next page"
+            disabled={page >= (pageCount ?? 1)}
+            onPress={() => setPage(page + 1)}
+          />
+        </View>
+      )}
+      <View style={hasPages && styles.paper}>
         <PdfPages attachmentId={attachmentId} page={page} onPageCount={setPageCount} />
       </View>
     </View>
@@ -53,6 +57,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNERS.card,
     backgroundColor: palette.quietFill,
   },
+  message: { margin: -GAPS.page },
   buttons: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

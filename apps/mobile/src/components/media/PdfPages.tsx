@@ -3,7 +3,7 @@ import { GAPS } from '@downstage/core/design';
 import { DAMAGED_ADVICE, KIND_LABELS, missingLabel, transferLabel } from '@downstage/core/media';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { Button, Loading, StateCard } from '../ui';
@@ -15,7 +15,7 @@ interface PdfPagesProps {
   attachmentId: string;
   /** Counted from 1. */
   page: number;
-  /** Told once the file has opened, and told 0 if it proves damaged. */
+  /** Told once the file has opened, and told 0 if it proves missing or damaged. */
   onPageCount: (pageCount: number) => void;
 }
 
@@ -33,6 +33,11 @@ function OnePdf({ attachmentId, page, onPageCount }: PdfPagesProps) {
     const timer = setTimeout(() => setPhase('loading'), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  const reportMissing = useEffectEvent(() => onPageCount(0));
+  useEffect(() => {
+    if (file.state === 'missing') reportMissing();
+  }, [file.state]);
 
   function opened(pageCount: number) {
     setPhase(pageCount > 0 ? 'shown' : 'damaged');

@@ -45,11 +45,12 @@ export function LyricsSearchScreen({ navigation, route: { params } }: ScreenProp
 
   return (
     <Page>
-      <PushedHeader title="Search lyrics" />
+      <PushedHeader title="Search lyrics">
+        <IconButton kind="filled" tone="green" icon={Search} label="Search" onPress={searchAgain} />
+      </PushedHeader>
       <View style={styles.form}>
         <Field label="Title" value={title} onChangeText={setTitle} {...field} />
         <Field label="Artist" value={artist} onChangeText={setArtist} {...field} />
-        <IconButton kind="filled" tone="green" icon={Search} label="Search" onPress={searchAgain} />
       </View>
       <SearchResults key={search.count} url={search.url} onRetry={searchAgain} />
       <View style={styles.footer}>
