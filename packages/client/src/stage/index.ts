@@ -1,0 +1,3 @@
+export { keepBookmark, offerToResume } from './bookmark';
+export { pdfPlaceOf, type Stage, type StageState } from './createStage';
+export { openStage, type StageSource } from './openStage';

@@ -1,0 +1,7 @@
+export * from './clock';
+export * from './labels';
+export * from './moves';
+export * from './pages';
+export * from './scrolling';
+export { formatSpeed, formatZoom, stepScrollSpeed, stepZoom } from './steps';
+export * from './touches';
