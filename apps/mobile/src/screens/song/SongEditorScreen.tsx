@@ -1,3 +1,4 @@
+import { fieldProps } from '@downstage/client/forms';
 import { useSong } from '@downstage/client/library';
 import { useSongEditor } from '@downstage/client/songs';
 import { GAPS } from '@downstage/core/design';
@@ -7,7 +8,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { AttachmentRows } from '../../components/media/AttachmentRows';
-import { Button, Field, fieldProps, IconButton, Page, PageScroll, PushedHeader } from '../../components/ui';
+import { Button, Field, IconButton, Page, PageScroll, PushedHeader } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { EditorDock } from './EditorDock';
 import { SongFields } from './SongFields';
