@@ -11,6 +11,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SetlistsScreen } from '../screens/setlists/SetlistsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ResumeOffer } from '../screens/stage/ResumeOffer';
 import { themedStyles, usePalette } from '../theme';
 import type { TabRoutes } from './routes';
 import { framedScreen } from './ScreenFrame';
@@ -25,27 +26,30 @@ export function Tabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Tab.Navigator
-      screenLayout={framedScreen}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarHideOnKeyboard: true,
-        tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: palette.thirdText,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-        tabBarLabelStyle: styles.label,
-        tabBarIcon: ({ focused }) => (
-          <View style={[styles.patch, focused && styles.activePatch]}>
-            <Glyph icon={ICONS[route.name]} tone={focused ? 'green' : 'third'} />
-          </View>
-        ),
-      })}
-    >
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Setlists" component={SetlistsScreen} />
-      <Tab.Screen name="Import" component={ImportScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <ResumeOffer />
+      <Tab.Navigator
+        screenLayout={framedScreen}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarHideOnKeyboard: true,
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: palette.thirdText,
+          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+          tabBarLabelStyle: styles.label,
+          tabBarIcon: ({ focused }) => (
+            <View style={[styles.patch, focused && styles.activePatch]}>
+              <Glyph icon={ICONS[route.name]} tone={focused ? 'green' : 'third'} />
+            </View>
+          ),
+        })}
+      >
+        <Tab.Screen name="Library" component={LibraryScreen} />
+        <Tab.Screen name="Setlists" component={SetlistsScreen} />
+        <Tab.Screen name="Import" component={ImportScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </>
   );
 }
 
