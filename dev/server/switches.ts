@@ -26,7 +26,7 @@ export function addSwitches(app: FastifyInstance): Switches {
 
   app.addHook('onRequest', async (request, reply) => {
     if (request.url === SWITCHES_PATH) return;
-    if (switches.delayMs > 0) await sleep(switches.delayMs);
+    if (switches.delayMs > 0) await sleep(switches.delayMs, undefined, { ref: false });
     if (switches.offline) return void reply.hijack().raw.destroy();
     if (switches.refusing)
       return reply.code(503).send({ message: 'The server is refusing requests for now.' });

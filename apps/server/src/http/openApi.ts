@@ -2,12 +2,11 @@ import { errorAnswerSchema } from '@downstage/core/api';
 import type { FastifyDynamicSwaggerOptions } from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../package.json';
 
 export const OPEN_API: FastifyDynamicSwaggerOptions = {
   openapi: {
     openapi: '3.1.0',
-    info: { title: 'Downstage API', version },
+    info: { title: 'Downstage API', version: '1' },
     components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
     security: [{ token: [] }],
   },

@@ -1,4 +1,4 @@
-import { fromWire, type Push, type PushAnswer } from '@downstage/core/api';
+import { fromWire, type Push, type PushAnswer, type WireItem } from '@downstage/core/api';
 import {
   mergeRecords,
   RECORD_KINDS,
@@ -6,7 +6,6 @@ import {
   type RecordKind,
   type RecordOf,
   type RecordSet,
-  type Song,
 } from '@downstage/core/records';
 import { signedOut } from '../auth/tokens';
 import type { Context } from '../context';
@@ -24,19 +23,26 @@ const idsToRead = (push: Push) => [
   ),
 ];
 
-function withSongTitles(push: Push, storedSongs: Song[]): Push {
-  const titles = new Map([...storedSongs, ...(push.songs ?? [])].map(({ id, title }) => [id, title]));
-  const items = push.items?.map((item) => ({
-    ...item,
-    songTitle: item.songTitle ?? titles.get(item.songId ?? ''),
-  }));
-  return { ...push, items };
+/** An item keeps the title that it was stored with, so that repeating a push changes nothing. */
+function withSongTitles(push: Push, stored: RecordSet): Push {
+  const songTitles = new Map([...stored.songs, ...(push.songs ?? [])].map(({ id, title }) => [id, title]));
+  const storedItems = new Map(stored.setlists.flatMap(({ items }) => items).map((item) => [item.id, item]));
+  function titleFor({ id, songId }: WireItem) {
+    const item = storedItems.get(id);
+    return (
+      (item?.type === 'song' && item.songId === songId && item.songTitle) || songTitles.get(songId ?? '')
+    );
+  }
+  return {
+    ...push,
+    items: push.items?.map((item) => ({ ...item, songTitle: item.songTitle ?? titleFor(item) })),
+  };
 }
 
 /** Merges a push into what is stored. Only a record that ends up different gets a row, and so a new stamp. */
 function merge(push: Push, found: LibraryPart, now: number): { merged: RecordSet; rows: RecordRow[] } {
   const stored = recordsIn(found.rows);
-  const pushed = fromWire(withSongTitles(push, stored.songs), now);
+  const pushed = fromWire(withSongTitles(push, stored), now);
   const firstStamp = Math.max(now, found.totals.lastStamp + 1);
   const rows: RecordRow[] = [];
 
