@@ -1,6 +1,6 @@
 import type { Credentials, Session, User } from '@downstage/core/api';
 import { createStore } from 'zustand';
-import { hasStatus, request, type Address } from '../api';
+import { hasStatus, request, requireField, type Address } from '../api';
 import type { Library } from '../library';
 import type { ClientServices } from '../services';
 import type { Settings } from '../settings/openSettings';
@@ -77,10 +77,12 @@ export async function openAccount(services: ClientServices, library: Library, se
     async signIn(signIn: SignInRequest): Promise<boolean> {
       const { mode, email, password, serverUrl = services.server.defaultUrl } = signIn;
       const path = mode === 'signUp' ? '/auth/signup' : '/auth/login';
-      const { token, user } = await request<Session>(services, { serverUrl }, 'POST', path, {
+      const answer = await request<Session>(services, { serverUrl }, 'POST', path, {
         email,
         password,
       });
+      requireField(answer, 'token');
+      const { token, user } = answer;
       const session = { user, serverUrl, token, signInId: services.newId() };
 
       const { link, songs, setlists } = await library.settled();

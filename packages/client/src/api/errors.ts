@@ -7,6 +7,11 @@ export class UnreachableError extends Error {
   }
 }
 
+/** A success that lacks this field came from something else, such as a venue's Wi-Fi login. */
+export function requireField<Answer>(answer: Answer | undefined, field: keyof Answer): void {
+  if (answer?.[field] === undefined) throw new UnreachableError('Not an answer from the API');
+}
+
 const answerSchema = refusalAnswerSchema.partial({ refused: true });
 
 function readAnswer(body: string) {
@@ -22,12 +27,15 @@ function readAnswer(body: string) {
 export class ServerError extends Error {
   readonly status: number;
   readonly refused: Refusal[];
+  /** False for an error page from something on the way, such as a proxy. */
+  readonly isFromApi: boolean;
 
   constructor(status: number, body = '') {
     const answer = readAnswer(body);
     super(answer?.message ?? `The server could not do that (error ${status}).`);
     this.status = status;
     this.refused = answer?.refused ?? [];
+    this.isFromApi = answer !== null;
   }
 }
 

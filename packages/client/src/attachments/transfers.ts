@@ -62,19 +62,25 @@ export const download: Move = async (exchange, attachment, report) => {
   const { status } = await transfer(exchange, { path, attachment, report }, exchange.services.files.download);
   if (status === 404) throw new Error(NOT_UPLOADED);
   if (status !== 200) throw new ServerError(status);
+  const { attachments } = await exchange.library.settled();
+  if (attachments.has(attachment.id)) return;
+  await exchange.services.files.remove(localPathOf(attachment));
+  throw new Error('The library was removed while this file was on its way.');
 };
 
-const CHECKED_KEY = 'filesCheckedAtSignIn';
+const CHECKED_KEY = 'filesChecked';
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Once for each sign-in, queues again the files that this account or a restored server does not have. */
+/** At each sign-in and then weekly, queues again the files that the server does not have. */
 export async function forgetLostUploads(exchange: Exchange, onDevice: Attachment[]) {
   const { services, session } = exchange;
-  if ((await services.preferences.get(CHECKED_KEY)) === session.signInId) return;
+  const occasion = `${session.signInId} ${Math.floor(services.now() / WEEK_MS)}`;
+  if ((await services.preferences.get(CHECKED_KEY)) === occasion) return;
   for (const attachment of onDevice.filter(({ remoteKey }) => remoteKey)) {
     await request(services, session, 'HEAD', pathOf(attachment)).catch((error: unknown) => {
       if (!hasStatus(error, 404)) throw error;
       return setRemoteKey(exchange, attachment, null);
     });
   }
-  await services.preferences.set(CHECKED_KEY, session.signInId);
+  await services.preferences.set(CHECKED_KEY, occasion);
 }

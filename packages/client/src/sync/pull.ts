@@ -1,6 +1,6 @@
 import { fromWire, type PullPage } from '@downstage/core/api';
 import { requireSession } from '../account/session';
-import { request } from '../api';
+import { request, requireField } from '../api';
 import { absorb, countIn, idsOf } from './absorb';
 import type { Exchange, SyncProgress } from './exchange';
 
@@ -14,6 +14,7 @@ export async function pullChanges(exchange: Exchange, report: (progress: SyncPro
   for (let done = 0, more = true; more;) {
     const query = since ? `?since=${encodeURIComponent(since)}` : '';
     const page: PullPage = await request<PullPage>(services, session, 'GET', `/sync${query}`);
+    requireField(page, 'cursor');
     const records = fromWire(page, services.now());
     if (countIn(records) === 0 && page.cursor === since) return;
 

@@ -1,7 +1,7 @@
 import { fromWire, toWire, type PushAnswer, type Refusal } from '@downstage/core/api';
 import { RECORD_KINDS, sameVersion, type RecordKind } from '@downstage/core/records';
 import { requireSession } from '../account/session';
-import { hasStatus, request } from '../api';
+import { hasStatus, request, requireField, type ServerError } from '../api';
 import { inBatches, type Stored } from '../storage';
 import { absorb, countIn, idsOf } from './absorb';
 import type { Exchange, SyncProgress } from './exchange';
@@ -9,6 +9,10 @@ import type { Exchange, SyncProgress } from './exchange';
 const BATCH_RECORDS = 250;
 /** Small enough to get through a weak connection within the timeout. */
 const BATCH_CHARACTERS = 600_000;
+
+/** A proxy's 400 says nothing about the records, so they stay pending. Its size limit does. */
+const isAboutRecords = (error: unknown): error is ServerError =>
+  hasStatus(error, 413) || (hasStatus(error, 400, 422) && error.isFromApi);
 
 async function readPending<Kind extends RecordKind>(
   { library, session }: Exchange,
@@ -73,8 +77,9 @@ async function send<Kind extends RecordKind>(
   try {
     const push = toWire({ songs: [], setlists: [], attachments: [], [kind]: records });
     answer = await request<PushAnswer>(services, session, 'POST', '/sync', push);
+    requireField(answer, kind);
   } catch (error) {
-    if (!hasStatus(error, 400, 413, 422)) throw error;
+    if (!isAboutRecords(error)) throw error;
     const rest = records.filter((record) => !error.refused.some(({ id }) => id === record.id));
     const namesCulprits = rest.length < records.length;
     // A refusal that names no record, such as a proxy's size limit, is narrowed down to one.

@@ -12,7 +12,11 @@ import {
 export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
 
 const instant = z.iso.datetime({ offset: true, error: 'A time must be in ISO 8601 form.' });
-const writer = plainText('A writer').min(1).max(100);
+// A writer becomes a key in `seen`, where this one name would make the record's JSON unacceptable.
+const writer = plainText('A writer')
+  .min(1)
+  .max(100)
+  .refine((name) => name !== '__proto__');
 // Half the safe range leaves room for the edits that must be dated after it.
 const editTime = z
   .int()

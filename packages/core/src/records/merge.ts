@@ -25,6 +25,10 @@ function mergeSeen(one: Seen = {}, other: Seen = {}): Seen {
 
 const hasSeen = (seen: Seen | undefined, { at, by }: Stamp) => (seen?.[by] ?? 0) >= at;
 
+/** Of two values with one time, neither can have seen the other. */
+const isTie = <Value>(one: FieldVersion<Value>, other: FieldVersion<Value>) =>
+  one.stamp.at === other.stamp.at && !equal(one.value, other.value);
+
 /** Of two copies of one edit the shorter stays, so a copy that the user has dealt with never returns. */
 function mergeCopies(copies: ConflictCopy[]): ConflictCopy[] {
   const textByKey = new Map<string, string>();
@@ -64,7 +68,7 @@ export function mergeRecords<Kind extends RecordKind>(
     fields[field] = winner.value;
     if (winner.stamp !== NEVER) stamps[field] = winner.stamp;
     if (winner.seen || loser.seen) seen[field] = mergeSeen(winner.seen, loser.seen);
-    if (!hasSeen(winner.seen, loser.stamp)) {
+    if (!hasSeen(winner.seen, loser.stamp) || isTie(winner, loser)) {
       const text = rules.lostWords[field]?.(loser.value, winner.value);
       if (text?.trim()) copies.push({ key: `${loser.stamp.at} ${loser.stamp.by} ${field}`, text });
     }
