@@ -1,0 +1,49 @@
+import { expect, fileOf, SAMPLE_PDF, test } from '../support';
+import { SetlistPages } from './SetlistPages';
+
+const pdfPage = ({ page }, number) => page.getByRole('img', { name: `PDF page ${number}` });
+
+async function performSheetThenSong(phone, pdf) {
+  await SetlistPages.start(
+    phone,
+    {
+      songs: [
+        { title: 'Kitchen Waltz', pdf },
+        { title: 'River Road', lyrics: '[G]Down the river road' },
+      ],
+      setlists: [{ name: 'Friday Gig', items: ['Kitchen Waltz', 'River Road'] }],
+    },
+    'Friday Gig',
+  );
+  await phone.tap('Perform');
+}
+
+test('the Right key turns three pages and then goes to the next song', async ({ phone }) => {
+  await performSheetThenSong(phone, SAMPLE_PDF);
+  const pictures = new Set();
+  for (const number of [1, 2, 3]) {
+    pictures.add(await pdfPage(phone, number).evaluate((canvas) => canvas.toDataURL()));
+    await phone.pedal('ArrowRight');
+  }
+  expect(pictures.size).toBe(3);
+  await expect(phone.page.getByLabel('Down the river road')).toBeInViewport();
+});
+
+test('a damaged PDF says so and does not hold up the set', async ({ phone }) => {
+  await performSheetThenSong(phone, fileOf('cut.pdf', SAMPLE_PDF.buffer.subarray(0, 200)));
+  await expect(phone.page.getByRole('alert')).toContainText('This PDF cannot be shown');
+  await phone.pedal('ArrowRight');
+  await expect(phone.page.getByLabel('Down the river road')).toBeInViewport();
+});
+
+test('Song Detail turns pages with its own buttons', async ({ phone }) => {
+  await phone.start({ songs: [{ title: 'Kitchen Waltz', pdf: SAMPLE_PDF }] });
+  await phone.tap(/Kitchen Waltz/);
+  await expect(pdfPage(phone, 1)).toBeVisible();
+  await expect(phone.button('Previous page')).toBeDisabled();
+  await phone.tap('Next page', 'Next page');
+  await expect(pdfPage(phone, 3)).toBeVisible();
+  await expect(phone.button('Next page')).toBeDisabled();
+  await phone.tap('Previous page');
+  await expect(phone.page.getByText('Page 2 of 3')).toBeVisible();
+});
