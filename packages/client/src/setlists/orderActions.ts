@@ -61,10 +61,18 @@ async function editOrder(client: Client, setlistId: string, edit: OrderEdit) {
 export const addedNotice = (added: SetlistItem[], name = '') =>
   `Added ${countOf(added.length, 'song')} to “${name}”`;
 
-export async function addSongs(client: Client, setlistId: string, songIds: readonly string[]): Promise<void> {
+/** Adds at the end, or before the row that shows at `atIndex`. */
+export async function addSongs(
+  client: Client,
+  setlistId: string,
+  songIds: readonly string[],
+  atIndex?: number,
+) {
   const { library, notices } = client;
   const added = itemsFor(library, songIds);
-  const undo = await editOrder(client, setlistId, (items, songs) => insertItems(items, songs, added));
+  const undo = await editOrder(client, setlistId, (items, songs) =>
+    insertItems(items, songs, added, atIndex),
+  );
   const name = library.store.getState().setlists.get(setlistId)?.name;
   notices.show(addedNotice(added, name), undo);
 }

@@ -1,4 +1,11 @@
-import { fitCandidates, fitLabels, missLabel, suggestFits, type PlannedSet } from '@downstage/core/setlists';
+import {
+  fitCandidates,
+  fitLabels,
+  fitSteps,
+  missLabel,
+  suggestFits,
+  type PlannedSet,
+} from '@downstage/core/setlists';
 import { countOf, dotted } from '@downstage/core/text';
 import { formatLength } from '@downstage/core/time';
 import { useState } from 'react';
@@ -20,11 +27,12 @@ export function useFit({ setlist, plan }: PlannedSetlist, set: PlannedSet, onApp
   return {
     caution:
       untimedCount > 0
-        ? `This leaves out ${countOf(untimedCount, 'untimed song')}, so the set will run longer.`
+        ? `With its ${countOf(untimedCount, 'untimed song')}, the set will run longer than this.`
         : null,
     suggestions: fits.map((fit) => ({
       offer: fitLabels(fit).offer,
       kind: fitLabels(fit).kind,
+      steps: fitSteps(fit),
       outcome: dotted(formatLength(fit.lengthSec), missLabel(fit.lengthSec, set.targetSec ?? 0)),
       apply: () => save(() => fitSet(client, setlist.id, set, fit).then(onApplied)),
     })),

@@ -6,6 +6,7 @@ export * from './forms';
 export {
   alreadyListedLabel,
   fitLabels,
+  fitSteps,
   gigLabel,
   leftOutLabel,
   missLabel,

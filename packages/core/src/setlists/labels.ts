@@ -1,4 +1,6 @@
+import type { SongSummary } from '../library';
 import type { SetlistFields, SetlistItem } from '../records';
+import { durationLabel } from '../songs';
 import { countOf, dotted } from '../text';
 import { formatDay, formatLength, formatTotal, twoDigits } from '../time';
 import type { Fit } from './fit';
@@ -71,4 +73,14 @@ export function fitLabels({ drop, add }: Fit): {
   if (!joining) return { kind: 'drop', offer: `Drop ${leaving}`, done: `Dropped ${leaving}` };
   if (!leaving) return { kind: 'add', offer: `Add ${joining}`, done: `Added ${joining}` };
   return { kind: 'swap', offer: `Swap ${leaving} for ${joining}`, done: `Swapped ${leaving} for ${joining}` };
+}
+
+/** A fit song by song, for where long titles would crowd one sentence. */
+export function fitSteps({ drop, add }: Fit) {
+  const step = (verb: 'Drop' | 'Add', song: SongSummary) => ({
+    verb,
+    title: song.title,
+    length: durationLabel(song),
+  });
+  return [...drop.map(({ song }) => step('Drop', song)), ...add.map((song) => step('Add', song))];
 }

@@ -37,8 +37,8 @@ export const orderProblem = (items: Order) =>
     ? `A setlist can hold up to ${formatCount(LIMITS.itemsPerSetlist)} songs and breaks.`
     : null;
 
-function insertBefore(items: Order, added: Order, beforeId: string | null): Order {
-  const index = items.findIndex(({ id }) => id === beforeId);
+function insertBefore(items: Order, added: Order, follower: SetlistItem | undefined): Order {
+  const index = items.findIndex(({ id }) => id === follower?.id);
   return index < 0 ? [...items, ...added] : [...items.slice(0, index), ...added, ...items.slice(index)];
 }
 
@@ -56,14 +56,14 @@ function replaceVisible(items: Order, songs: SongsById, itemId: string, replacem
 const findVisible = (items: Order, songs: SongsById, itemId: string) =>
   visibleItems(items, songs).find(({ id }) => id === itemId);
 
-/** Adds items before another, or at the end. */
-export const insertItems = (items: Order, songs: SongsById, added: Order, beforeId: string | null = null) =>
-  settleOrder(insertBefore(items, added, beforeId), songs);
+/** Adds items before the one that shows at `atIndex`, or at the end. */
+export function insertItems(items: Order, songs: SongsById, added: Order, atIndex = Infinity) {
+  return settleOrder(insertBefore(items, added, visibleItems(items, songs)[atIndex]), songs);
+}
 
 export function insertAfter(items: Order, songs: SongsById, added: Order, afterId: string | undefined) {
-  const visible = visibleItems(items, songs);
-  const follower = visible.find((_, index) => index > 0 && visible[index - 1]?.id === afterId);
-  return insertItems(items, songs, added, follower?.id);
+  const index = visibleItems(items, songs).findIndex(({ id }) => id === afterId);
+  return insertItems(items, songs, added, index < 0 ? undefined : index + 1);
 }
 
 export const removeItem = (items: Order, songs: SongsById, itemId: string) =>
@@ -77,7 +77,7 @@ export function moveItem(items: Order, songs: SongsById, itemId: string, toIndex
   if (stays) return settleOrder(items, songs);
 
   const follower = visible.filter((item) => item !== moved)[toIndex];
-  return insertItems(replaceVisible(items, songs, itemId, []), songs, [moved], follower?.id);
+  return settleOrder(insertBefore(replaceVisible(items, songs, itemId, []), [moved], follower), songs);
 }
 
 export function changeItem(
@@ -105,7 +105,7 @@ export function undoOrderEdit(
   before.forEach((item, index) => {
     if (has(after, item) || has(order, item)) return;
     const follower = before.slice(index + 1).find((later) => has(order, later));
-    order = insertBefore(order, [item], follower?.id ?? null);
+    order = insertBefore(order, [item], follower);
   });
   return settleOrder(order, songs);
 }

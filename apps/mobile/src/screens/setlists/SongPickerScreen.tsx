@@ -45,8 +45,8 @@ function Picker({ planned }: { planned: PlannedSetlist }) {
   const search = useSongSearch(query);
   const hasPicked = picker.pickedIds.length > 0;
 
-  usePreventRemove(hasPicked, async ({ data }) => {
-    if (await picker.mayLeave()) navigation.dispatch(data.action);
+  usePreventRemove(hasPicked, ({ data }) => {
+    void picker.mayLeave().then((may) => may && navigation.dispatch(data.action));
   });
 
   return (

@@ -5,7 +5,6 @@ import { breakPlaces } from '@downstage/core/setlists';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -88,7 +87,6 @@ export function Editor({ planned }: { planned: PlannedSetlist }) {
   return (
     <Page>
       <PushedHeader title={isHeroGone ? outline.totals : ''}>
-        <IconButton icon={Pencil} label="Edit details" onPress={() => sheet.open({ type: 'details' })} />
         <IconButton icon={Ellipsis} label="More" onPress={() => setMenuOpen(true)} />
       </PushedHeader>
       <RunningOrder rows={outline.rows} actions={actions} header={header} onHeroGone={setHeroGone} />

@@ -27,6 +27,7 @@ export const OrderRow = memo(function OrderRow({ index, isLast, actions, ...row 
   const styles = useStyles();
   const drag = useReorderableDrag();
   const isLifted = useIsActive();
+  const canRise = index > (row.type === 'break' ? 1 : 0);
 
   function moveByAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     actions.move(row.itemId, actionName === MOVE_UP.name ? index - 1 : index + 1);
@@ -41,7 +42,7 @@ export const OrderRow = memo(function OrderRow({ index, isLast, actions, ...row 
         </Touchable>
         <Touchable
           style={styles.main}
-          accessibilityActions={[...(index > 0 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
+          accessibilityActions={[...(canRise ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
           onAccessibilityAction={moveByAction}
           onPress={() => actions.open(row.itemId)}
         >

@@ -7,11 +7,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Glyph, Group, Hero, Label, Touchable, type Icon } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  Glyph,
+  Group,
+  Hero,
+  IconButton,
+  Label,
+  Touchable,
+  type Icon,
+} from '../../../components/ui';
 import type { Tone } from '../../../theme';
 import { DateTile } from '../DateTile';
 
@@ -72,11 +83,20 @@ export function Overview({ planned, outline, onOpen, onPerform }: OverviewProps)
           </View>
         )}
       </Hero>
-      {hasSongs && (
-        <View style={styles.buttons}>
-          <Button kind="solid" label="Perform" icon={Play} style={styles.fill} onPress={onPerform} />
-          <Button label="Timing" icon={Clock} onPress={() => onOpen('timing')} />
-        </View>
+      <View style={styles.buttons}>
+        <Button
+          kind="solid"
+          label="Perform"
+          icon={Play}
+          disabled={!hasSongs}
+          style={styles.perform}
+          onPress={onPerform}
+        />
+        <Button label="Timing" icon={Clock} onPress={() => onOpen('timing')} />
+        <IconButton icon={Pencil} label="Edit details" kind="filled" onPress={() => onOpen('details')} />
+      </View>
+      {setlist.deleted && (
+        <Banner tone="amber" text="This setlist has been deleted. Any change brings it back." />
       )}
       {!!setlist.syncMessage && <Banner text={`Not synced. ${setlist.syncMessage}`} />}
       {!isReady && (
@@ -106,7 +126,8 @@ export function Overview({ planned, outline, onOpen, onPerform }: OverviewProps)
 const styles = StyleSheet.create({
   overview: { gap: GAPS.large, paddingHorizontal: GAPS.page, paddingBottom: GAPS.small },
   ready: { flexDirection: 'row', alignItems: 'center', gap: GAPS.tight },
-  buttons: { flexDirection: 'row', gap: GAPS.small },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAPS.small },
+  perform: { flexGrow: 1 },
   fill: { flex: 1 },
   fact: {
     minHeight: TOUCH_TARGET,

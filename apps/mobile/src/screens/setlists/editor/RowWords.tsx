@@ -34,15 +34,13 @@ export function SongWords(row: SongOutline) {
   const { number, title, playedKey, isOwnKey, details, note } = row;
   return (
     <>
+      <Label variant="hint" tone="third" figures style={styles.number}>
+        {number}
+      </Label>
       <View style={styles.words}>
-        <View style={styles.title}>
-          <Label variant="hint" tone="third" figures>
-            {number}
-          </Label>
-          <Label variant="strong" numberOfLines={2} style={styles.shrinking} testID="row-title">
-            {title}
-          </Label>
-        </View>
+        <Label variant="strong" numberOfLines={2} style={styles.title} testID="row-title">
+          {title}
+        </Label>
         {!!(playedKey || details) && (
           <View style={styles.details}>
             {playedKey && (
@@ -88,7 +86,8 @@ export function BreakWords(row: BreakOutline) {
 
 const useStyles = themedStyles((palette) => ({
   words: { flex: 1, gap: GAPS.hair },
-  title: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  number: { minWidth: 18, textAlign: 'center' },
+  title: { textAlign: 'left' },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
   key: { paddingHorizontal: 6, borderRadius: CORNERS.tag, backgroundColor: palette.strongFill },

@@ -21,8 +21,8 @@ interface RunningOrderProps {
 }
 
 export function RunningOrder({ rows, actions, header, onHeroGone }: RunningOrderProps) {
-  // Left to cover the whole list, the drag would block the swipe that goes back.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+  // A drag that also answered to sideways moves would block the swipe that goes back.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-10, 10]), []);
 
   const isHeroGone = useSharedValue(false);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {

@@ -2,7 +2,7 @@ import { GAPS } from '@downstage/core/design';
 import type { SetOutline } from '@downstage/core/setlists';
 import { StyleSheet, View } from 'react-native';
 import { Button, Label } from '../../../components/ui';
-import { Gauge } from './Gauge';
+import { Gauge } from '../Gauge';
 
 export function SetHeading({ set, onFit }: { set: SetOutline; onFit: (setNumber: number) => void }) {
   const { number, name, subtotal, hours, gauge } = set;

@@ -1,13 +1,33 @@
 import { useFit, type PlannedSetlist } from '@downstage/client/setlists';
+import { GAPS } from '@downstage/core/design';
 import { gaugeOf, setName, type PlannedSet } from '@downstage/core/setlists';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { Banner, Group, Label, Row, Sheet } from '../../../components/ui';
-import { Gauge } from '../editor/Gauge';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Group, Label, Sheet, Touchable } from '../../../components/ui';
+import { Gauge } from '../Gauge';
 import type { SheetControl } from '../useSheet';
 
-const ICONS = { drop: Minus, add: Plus, swap: ArrowLeftRight };
+function Suggestion({ offer, steps, outcome, apply }: ReturnType<typeof useFit>['suggestions'][number]) {
+  return (
+    <Touchable aria-label={`${offer}, ${outcome}`} style={styles.suggestion} onPress={apply}>
+      {steps.map(({ verb, title, length }, index) => (
+        <View key={index} style={styles.line}>
+          <Label variant="label" tone={verb === 'Drop' ? 'red' : 'green'} style={styles.verb}>
+            {verb}
+          </Label>
+          <Label variant="strong" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Label>
+          <Label variant="hint" tone="third" figures>
+            {length}
+          </Label>
+        </View>
+      ))}
+      <Label variant="hint" tone="second" figures>
+        {outcome}
+      </Label>
+    </Touchable>
+  );
+}
 
 export function FitSheet({
   planned,
@@ -26,19 +46,19 @@ export function FitSheet({
           this setlist yet.
         </Label>
       ) : (
-        <Group label="Closest first">
-          {suggestions.map(({ kind, offer, outcome, apply }, rank) => (
-            <Row
-              key={rank}
-              icon={ICONS[kind]}
-              title={offer}
-              hint={outcome}
-              hintTone="second"
-              onPress={apply}
-            />
+        <Group label="Tap one to apply it">
+          {suggestions.map((suggestion, rank) => (
+            <Suggestion key={rank} {...suggestion} />
           ))}
         </Group>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestion: { gap: GAPS.hair, padding: GAPS.medium },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: GAPS.small },
+  verb: { minWidth: GAPS.wide },
+  fill: { flex: 1 },
+});

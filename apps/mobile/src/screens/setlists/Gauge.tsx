@@ -1,8 +1,8 @@
 import { CORNERS, GAPS } from '@downstage/core/design';
 import type { SetGauge } from '@downstage/core/setlists';
 import { View } from 'react-native';
-import { Label } from '../../../components/ui';
-import { themedStyles } from '../../../theme';
+import { Label } from '../../components/ui';
+import { themedStyles } from '../../theme';
 
 const TONES = { under: 'amber', exact: 'green', over: 'red' } as const;
 
