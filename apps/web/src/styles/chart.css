@@ -1,0 +1,101 @@
+.chart {
+  font-size: var(--size-lead);
+  line-height: 1.3;
+
+  .card > & {
+    padding: var(--gap-page) min(var(--gap-section), var(--page-margin));
+  }
+  b {
+    color: var(--green-text);
+    font-style: normal;
+  }
+}
+
+.chart-caption {
+  margin-bottom: 0.8em;
+  color: var(--second-text);
+  font-size: 0.88em;
+  font-weight: 600;
+}
+
+/* A page never breaks inside a line, so a chord is never parted from its words. */
+.chart-line {
+  padding-bottom: 0.3em;
+  break-inside: avoid;
+}
+
+.chart-chorus {
+  padding-inline-start: var(--gap-medium);
+  border-inline-start: 3px solid var(--accent);
+}
+
+.chart-blank {
+  height: 0.8em;
+}
+
+.chart-row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  max-width: 100%;
+}
+
+.chart-segment {
+  display: flex;
+  flex-direction: column;
+  align-items: start;
+  max-width: 100%;
+  white-space: pre-wrap;
+  break-inside: avoid;
+
+  bdi {
+    font-size: 0.88em;
+  }
+  &:dir(ltr) bdi {
+    padding-right: 0.5em;
+  }
+  &:dir(rtl) bdi {
+    padding-left: 0.5em;
+  }
+}
+
+.chart-chord {
+  color: var(--green-text);
+  font-weight: 700;
+}
+
+.chart-cue {
+  color: var(--amber-text);
+  font-style: italic;
+}
+
+.chart-heading,
+.chart-comment {
+  color: var(--second-text);
+  break-after: avoid;
+}
+
+.chart-heading p {
+  font-size: 0.8em;
+  font-weight: 700;
+  letter-spacing: 0.04em;
+}
+
+.chart-comment p {
+  font-size: 0.88em;
+  font-style: italic;
+}
+
+.chart-tab pre,
+.chart-grid p {
+  font-family: var(--monospaced);
+  font-size: 0.82em;
+}
+
+.chart-grid p {
+  white-space: pre-wrap;
+}
+
+.chart-tab pre {
+  overflow-x: auto;
+}

@@ -1,0 +1,21 @@
+/* Colours, sizes, gaps and corners are variables that theme/applyTheme.ts makes from core's design values. */
+@import './base.css';
+@import './layout.css';
+@import './shell.css';
+@import './sidebar.css';
+@import './buttons.css';
+@import './fields.css';
+@import './choices.css';
+@import './surfaces.css';
+@import './overlays.css';
+@import './chart.css';
+@import './welcome.css';
+@import './songs.css';
+@import './song.css';
+@import './songEditor.css';
+@import './setlists.css';
+@import './runningOrder.css';
+@import './import.css';
+@import './sheets.css';
+@import './tones.css';
+@import './print.css';

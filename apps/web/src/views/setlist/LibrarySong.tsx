@@ -1,0 +1,76 @@
+import { Feedback, PointerActivationConstraints, PointerSensor } from '@dnd-kit/dom';
+import { useDraggable } from '@dnd-kit/react';
+import { useSongSummary } from '@downstage/client/library';
+import { soundingKey } from '@downstage/core/chords';
+import { lastPlayedLabel, type LastPlayed } from '@downstage/core/setlists';
+import { durationLabel } from '@downstage/core/songs';
+import { dotted } from '@downstage/core/text';
+import { clsx } from 'clsx';
+import { Check, Plus } from 'lucide-react';
+import { MatchingLine } from '../../components/MatchingLine';
+import { KeyTile } from '../../components/Tiles';
+import { LIBRARY_SONG } from './useDragging';
+
+/** A click, a key or a finger adds the song or scrolls. Only a mouse that travels drags it. */
+const SENSORS = [
+  PointerSensor.configure({
+    activationConstraints: () => [new PointerActivationConstraints.Distance({ value: 6 })],
+    preventActivation: ({ pointerType }) => pointerType === 'touch',
+  }),
+];
+const LEAVES_A_COPY = [Feedback.configure({ feedback: 'clone', dropAnimation: null })];
+
+interface LibrarySongProps {
+  songId: string;
+  lyricQuery: string | null;
+  isListed: boolean;
+  played: LastPlayed | undefined;
+  isDraggable: boolean;
+  onAdd: (songId: string) => void;
+}
+
+export function LibrarySong({ songId, lyricQuery, isListed, played, isDraggable, onAdd }: LibrarySongProps) {
+  const song = useSongSummary(songId);
+  const { ref } = useDraggable({
+    id: songId,
+    type: LIBRARY_SONG,
+    data: { title: song?.title },
+    sensors: SENSORS,
+    plugins: LEAVES_A_COPY,
+  });
+  if (!song) return null;
+  const lastPlayed = lastPlayedLabel(played);
+  const detailsId = `details-${songId}`;
+  return (
+    <button
+      ref={isDraggable ? ref : undefined}
+      type="button"
+      className="list-choice library-song"
+      aria-label={`Add ${song.title}${isListed ? ' again' : ''}`}
+      aria-roledescription="button"
+      aria-describedby={detailsId}
+      // The second click of a double click would add it twice.
+      onClick={({ detail }) => detail < 2 && onAdd(songId)}
+    >
+      <KeyTile name={soundingKey(song)} />
+      <span id={detailsId} className="words one-line">
+        <span aria-hidden className="strong">
+          {song.title}
+        </span>
+        <span className="small">
+          {lyricQuery ? (
+            <MatchingLine songId={songId} query={lyricQuery} />
+          ) : (
+            dotted(durationLabel(song), song.artist)
+          )}
+        </span>
+        {lastPlayed && (
+          <span title={lastPlayed} className={clsx('small', played?.dayAtThisVenue && 'amber')}>
+            {lastPlayed}
+          </span>
+        )}
+      </span>
+      {isListed ? <Check className="green" /> : <Plus />}
+    </button>
+  );
+}

@@ -1,0 +1,6 @@
+import type { PlannedSetlist } from '@downstage/client/setlists';
+
+export interface SetlistDialogProps {
+  planned: PlannedSetlist;
+  onClose: () => void;
+}

@@ -1,0 +1,52 @@
+import type { SongSort } from '@downstage/core/library';
+import { useState } from 'react';
+import { NavigationType, useLocation, useNavigationType, useSearchParams } from 'react-router';
+
+export const COLUMNS: Record<SongSort, string> = {
+  key: 'Key',
+  title: 'Title',
+  artist: 'Artist',
+  tempo: 'Tempo',
+  duration: 'Length',
+};
+export const SORTS = Object.keys(COLUMNS) as SongSort[];
+
+export interface TableView {
+  query: string;
+  sort: SongSort;
+  descending: boolean;
+}
+
+const readView = (address: URLSearchParams): TableView => ({
+  query: address.get('q') ?? '',
+  sort: SORTS.find((sort) => sort === address.get('sort')) ?? 'title',
+  descending: address.get('order') === 'desc',
+});
+
+const writeView = ({ query, sort, descending }: TableView) => ({
+  ...(query !== '' && { q: query }),
+  ...(sort !== 'title' && { sort }),
+  ...(descending && { order: 'desc' }),
+});
+
+/** The search and the order, which the address keeps. They are state too, since it changes too late to type into. */
+export function useTableView() {
+  const [address, setAddress] = useSearchParams();
+  const { key } = useLocation();
+  const isOwnChange = useNavigationType() === NavigationType.Replace;
+  const [view, setView] = useState(() => readView(address));
+  const [seenKey, setSeenKey] = useState(key);
+
+  if (key !== seenKey) {
+    setSeenKey(key);
+    if (!isOwnChange) setView(readView(address));
+  }
+
+  function change(changes: Partial<TableView>) {
+    const next = { ...view, ...changes };
+    setView(next);
+    setAddress(writeView(next), { replace: true });
+  }
+
+  return [view, change] as const;
+}
