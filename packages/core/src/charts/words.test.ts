@@ -20,7 +20,7 @@ test.each([
   [
     'never inside a phrase that runs against the line',
     'שיר [G]sail away [C]לים',
-    ['שיר ', '[G]sail away ', '[C]לים'],
+    ['שיר ', '[G]sail away', ' ', '[C]לים'],
   ],
 ])('a line breaks %s', (_, text, expected) => {
   expect(units(text)).toEqual(expected);

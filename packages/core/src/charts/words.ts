@@ -61,6 +61,14 @@ function splitWords(segments: Segment[]): Segment[][] {
 const overhang = ({ above, text }: Segment) =>
   above === null ? 0 : Math.max(above.length + 1 - text.length, 0);
 
+/** The space after a phrase that runs against the line belongs on the line's side of it, so it stands alone. */
+function withSpaceAfter(word: ChartWord, direction: Direction): ChartWord[] {
+  const last = word.segments.at(-1);
+  if (word.direction === direction || !last?.text.endsWith(' ')) return [word];
+  last.text = last.text.slice(0, -1);
+  return [word, { direction, segments: [{ above: null, isCue: false, text: ' ' }] }];
+}
+
 /**
  * Groups a line into the units that wrap. A chord stays with its syllable, and a word is never cut at a chord.
  * Words within the first `sureColumns` characters are known to fit one row, so they come as one unit, which
@@ -92,5 +100,9 @@ export function groupWords({ segments }: LyricLine, sureColumns = 0): GroupedLin
         else previous.segments.push(piece);
       });
   }
-  return { direction, hasText: lineWords !== '', words };
+  return {
+    direction,
+    hasText: lineWords !== '',
+    words: words.flatMap((word) => withSpaceAfter(word, direction)),
+  };
 }

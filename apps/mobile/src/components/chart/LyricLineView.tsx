@@ -5,6 +5,7 @@ import type { ChartStyles } from './useChartStyles';
 // A phone may leave an ordinary trailing space out of a text's width, but never this one.
 const HARD_SPACE = '\u00a0';
 const CHORD_GAP = HARD_SPACE.repeat(2);
+const LONGEST_NAME = 14;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 const keptLeftToRight = (chord: string) => `\u202a${chord}\u202c`;
@@ -24,13 +25,22 @@ export function LyricLineView({ line, sureColumns, styles, style, ...view }: Lyr
     (runs === 'rtl') !== I18nManager.getConstants().isRTL && styles.backwardRow,
   ];
 
+  /** At the largest zooms a long name would not fit the page. It shrinks, since it cannot be read in halves. */
+  function chordStyle(name: string) {
+    const fontSize = (styles.words.fontSize * sureColumns) / Math.min(name.length, LONGEST_NAME);
+    return [styles.chord, fontSize < styles.chord.fontSize && !name.includes(' ') && { fontSize }];
+  }
+
   function drawSegment({ above, isCue, text }: Segment, runs: Direction, key: number) {
     const mark = runs === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
     const name = mark && !isCue ? keptLeftToRight(above ?? '') : above;
     return (
-      <Text key={key} style={[styles.words, runs === 'rtl' && styles.rightToLeft]}>
+      <Text
+        key={key}
+        style={[styles.words, above !== null && styles.underChord, runs === 'rtl' && styles.rightToLeft]}
+      >
         {above !== null && (
-          <Text testID="chord" style={isCue ? styles.cue : styles.chord}>
+          <Text testID="chord" style={isCue ? styles.cue : chordStyle(above)}>
             {`${mark}${name}${CHORD_GAP}${hasText ? '\n' : ''}`}
           </Text>
         )}

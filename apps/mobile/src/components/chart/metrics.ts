@@ -8,4 +8,4 @@ const WIDE_CHARACTER = 0.72;
 
 /** How many characters are sure to fit a row, known before anything has been laid out. */
 export const columnsSureToFit = (pageWidth: number, drawnFontSize: number) =>
-  Math.floor((pageWidth - MOST_INSET) / (drawnFontSize * WIDE_CHARACTER));
+  Math.max(pageWidth - MOST_INSET, pageWidth / 2) / (drawnFontSize * WIDE_CHARACTER);

@@ -19,6 +19,8 @@ function chartStyles(palette: Palette, fontSize: number) {
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },
     backwardRow: { flexDirection: 'row-reverse' },
     words: { ...sized(1), maxWidth: '100%', color: palette.text },
+    // Keeps a chord closer to its own words than to the row above.
+    underChord: { paddingTop: fontSize * 0.15 },
     rightToLeft: { writingDirection: 'rtl', textAlign: I18nManager.getConstants().isRTL ? 'left' : 'right' },
     chord: { fontSize: fontSize * 0.88, fontWeight: '700', color: palette.greenText },
     cue: { fontSize: fontSize * 0.8, fontStyle: 'italic', color: palette.amberText },

@@ -26,7 +26,12 @@ export function CapoPicker({ value, onPick }: CapoPickerProps) {
           ))}
         </Group>
       )}
-      <ChoiceGrid label="Fret" choices={capoChoices(value)} onChoose={({ change }) => onPick(change)} />
+      <ChoiceGrid
+        label="Fret"
+        columns={4}
+        choices={capoChoices(value)}
+        onChoose={({ change }) => onPick(change)}
+      />
     </>
   );
 }

@@ -12,11 +12,14 @@ interface Choice {
 interface ChoiceGridProps<Item extends Choice> {
   label: string;
   choices: Item[];
+  columns: number;
   onChoose: (choice: Item) => void;
 }
 
-/** Keys or frets, four to a row. */
-export function ChoiceGrid<Item extends Choice>({ label, choices, onChoose }: ChoiceGridProps<Item>) {
+export function ChoiceGrid<Item extends Choice>(props: ChoiceGridProps<Item>) {
+  const { label, choices, columns, onChoose } = props;
+  // Just under the full width, so that rounding never pushes a row's last tile onto the next.
+  const width = `${99.8 / columns}%` as const;
   const styles = useStyles();
   return (
     <View style={styles.section}>
@@ -33,7 +36,7 @@ export function ChoiceGrid<Item extends Choice>({ label, choices, onChoose }: Ch
               aria-checked={isCurrent}
               aria-label={hint ? `${name}, ${hint}` : name}
               onPress={() => onChoose(choice)}
-              style={styles.cell}
+              style={[styles.cell, { width }]}
             >
               <View style={[styles.tile, isCurrent && styles.current]}>
                 <Label variant="strong" tone={isCurrent ? 'onSolid' : 'main'} style={styles.centred}>
@@ -56,8 +59,7 @@ export function ChoiceGrid<Item extends Choice>({ label, choices, onChoose }: Ch
 const useStyles = themedStyles((palette) => ({
   section: { gap: GAPS.small },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAPS.tight },
-  // Just under a quarter, so that rounding never pushes the fourth onto the next row.
-  cell: { width: '24.95%', padding: GAPS.tight },
+  cell: { padding: GAPS.tight },
   tile: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,

@@ -11,12 +11,18 @@ interface KeyPickerProps extends Transposing {
 export function KeyPicker({ value, suggestedKey, onNameKey, onPick }: KeyPickerProps) {
   if (value.key !== null)
     return (
-      <ChoiceGrid label="Play in" choices={keyChoices(value)} onChoose={({ change }) => onPick(change)} />
+      <ChoiceGrid
+        label="Play in"
+        columns={5}
+        choices={keyChoices(value)}
+        onChoose={({ change }) => onPick(change)}
+      />
     );
 
   const ownKeys = (label: string, names: string[]) => (
     <ChoiceGrid
       label={label}
+      columns={6}
       choices={names.map((name) => ({ name }))}
       onChoose={({ name }) => onNameKey(name)}
     />
