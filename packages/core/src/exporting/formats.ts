@@ -14,7 +14,7 @@ export interface ExportFile {
 
 export const EXPORT_CHOICES: { format: ExportFormat; title: string; hint: string }[] = [
   { format: 'csv', title: 'Export as CSV', hint: 'One row a song, for any spreadsheet' },
-  { format: 'chordpro', title: 'Export as ChordPro', hint: 'Every chart in one file, for other song apps' },
+  { format: 'chordpro', title: 'Export as ChordPro', hint: 'One file of charts, for other song apps' },
 ];
 
 export const exportNote = (songCount: number) =>

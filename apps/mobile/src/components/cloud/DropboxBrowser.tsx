@@ -8,7 +8,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { CloudEntry, CloudFiles } from '../../device/types';
-import { Button, Loading, ProgressBar, Sheet, StateCard } from '../ui';
+import { Button, Label, Loading, ProgressBar, Sheet, StateCard } from '../ui';
 import type { Wanted } from './cloudEntries';
 import { CloudEntryRow } from './CloudEntryRow';
 import { useCloudDownload } from './useCloudDownload';
@@ -75,7 +75,11 @@ export function DropboxBrowser({ cloudFiles, wanted, visible, onDone }: DropboxB
       footer={(wanted.multiple || busy) && footer}
     >
       <View style={styles.tools}>
-        {trail.length > 0 && (
+        {trail.length === 0 ? (
+          <Label variant="hint" tone="third" style={styles.top}>
+            All files
+          </Label>
+        ) : (
           <Button
             kind="plain"
             icon={ChevronLeft}
@@ -133,7 +137,13 @@ export function DropboxBrowser({ cloudFiles, wanted, visible, onDone }: DropboxB
 }
 
 const styles = StyleSheet.create({
-  tools: { minHeight: TOUCH_TARGET, flexDirection: 'row', paddingHorizontal: GAPS.small },
+  tools: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GAPS.small,
+  },
+  top: { paddingHorizontal: GAPS.medium },
   last: { marginLeft: 'auto' },
   state: { padding: GAPS.page },
 });

@@ -57,17 +57,27 @@ export function lengthUnitOf(heading: string): LengthUnit {
   return /\b(mins?|minutes)$/.test(words) ? 'minutes' : 'seconds';
 }
 
-/** The row that names the most fields. A page title or a few facts about the gig may stand above it. */
-export function findHeadings(rows: Row[]): { index: number; fieldCount: number } | null {
-  let best = null;
-  let underTitlesOnly = true;
-  for (const [index, { cells }] of rows.slice(0, ROWS_SEARCHED).entries()) {
-    const columns = columnsNamedBy(cells);
-    const fieldCount = Object.keys(columns).length;
-    // One known word proves little: "Time" and "Words" are songs too.
-    const convincing = fieldCount > 1 || (columns.title !== undefined && underTitlesOnly);
-    if (convincing && fieldCount > (best?.fieldCount ?? 0)) best = { index, fieldCount };
-    underTitlesOnly &&= index < 2 && cells.filter(isFilled).length === 1;
-  }
-  return best;
+/** A few known words prove little further down, since "Name", "Time" and "Words" are songs too. */
+function couldBeHeadings(row: Row, above: Row[], columns: Columns): boolean {
+  const fieldCount = Object.keys(columns).length;
+  const previous = above.at(-1);
+  const opensTable =
+    !previous ||
+    (above.every(({ cells }) => cells.filter(isFilled).length === 1) &&
+      (row.cells.length > 1 || row.line > previous.line + 1 || /title/i.test(row.cells.join())));
+  if ('title' in columns) return opensTable || fieldCount > 1;
+  return fieldCount > (opensTable ? 1 : 2);
+}
+
+/** The row that names the title and the most other fields. A page title or facts about the gig may stand above. */
+export function findHeadings(rows: Row[]): { index: number; fieldCount: number; namesTitle: boolean } | null {
+  const candidates = rows.slice(0, ROWS_SEARCHED).flatMap((row, index) => {
+    const columns = columnsNamedBy(row.cells);
+    if (!couldBeHeadings(row, rows.slice(0, index), columns)) return [];
+    return { index, fieldCount: Object.keys(columns).length, namesTitle: 'title' in columns };
+  });
+  candidates.sort(
+    (one, other) => Number(other.namesTitle) - Number(one.namesTitle) || other.fieldCount - one.fieldCount,
+  );
+  return candidates[0] ?? null;
 }

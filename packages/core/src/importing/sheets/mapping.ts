@@ -1,5 +1,6 @@
 import { parseKey } from '../../chords';
 import { shorten } from '../../text';
+import { EXTRAS_HEADING } from '../ownFormat';
 import { oneLine } from '../readSong';
 import type { ImportField } from '../types';
 import { columnsNamedBy, type Columns } from './headings';
@@ -69,11 +70,14 @@ export function columnChoices(sheet: Sheet, { hasHeadings }: ColumnMapping): Col
   return Array.from({ length: sheet.width }, (_, column) => ({
     column,
     label: oneLine(samplesOf(headings, column)[0] ?? `Column ${column + 1}`),
-    sample: oneLine(samplesOf(songs, column).slice(0, 3).join(', ')),
+    sample: oneLine(samplesOf(songs, column).slice(0, 3).join(' · ')),
   }));
 }
 
 export function unusedColumnsNote(choices: ColumnChoice[], { columns }: ColumnMapping): string | null {
-  const unused = choices.filter(({ column, sample }) => sample && !Object.values(columns).includes(column));
+  const unused = choices.filter(
+    ({ column, label, sample }) =>
+      sample && label !== EXTRAS_HEADING && !Object.values(columns).includes(column),
+  );
   return unused.length > 0 ? `Not imported: ${unused.map(({ label }) => label).join(', ')}` : null;
 }

@@ -54,10 +54,8 @@ export function* readSheet(fileText: string): Work<Sheet> {
 /** Spreadsheet programs and music players save tab-separated tables as .txt. */
 export function startsWithHeadings(text: string): boolean {
   const [firstLine = ''] = text.slice(0, SAMPLE_LENGTH).trimStart().split('\n', 1);
-  return (
-    !/^[{#]/.test(firstLine) &&
-    DELIMITERS.some(
-      (delimiter) => firstLine.includes(delimiter) && trial(firstLine, delimiter).fieldCount > 1,
-    )
-  );
+  return DELIMITERS.some((delimiter) => {
+    const headings = findHeadings(parsePiece(firstLine, delimiter, 1, true).rows);
+    return headings?.namesTitle && headings.fieldCount > 1;
+  });
 }

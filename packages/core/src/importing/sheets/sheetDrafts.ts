@@ -20,7 +20,8 @@ function rowReader(sheet: Sheet, { hasHeadings, columns }: ColumnMapping): (cell
   const headings = (hasHeadings && sheet.rows[0]?.cells) || [];
   const unit = lengthUnitOf(headings[columns.durationSec ?? -1] ?? '');
   const extrasColumn = headings.indexOf(EXTRAS_HEADING);
-  const namedWidth = (hasHeadings && sheet.rows[0]?.width) || Infinity;
+  const mappedWidths = Object.values(columns).map((column) => column + 1);
+  const namedWidth = Math.max((hasHeadings && sheet.rows[0]?.width) || Infinity, ...mappedWidths);
 
   return (rowCells) => {
     // A list of titles alone is saved without quotation marks around its commas.
