@@ -28,6 +28,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Nor does it draw a focus ring around a dialog's backdrop. */
+      div:not([role]) {
+        outline: none;
+      }
       /* Gesture Handler turns the browser's scrolling off wherever it watches. A phone keeps it, except for a drag. */
       [style*='touch-action: none'] {
         touch-action: pan-y !important;

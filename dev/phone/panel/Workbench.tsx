@@ -36,6 +36,7 @@ export function Workbench() {
   function restartWith(plan: SeedPlan) {
     toSeed.current = plan;
     running?.page.location.replace('app.html?off');
+    setRunning(null);
   }
 
   const restart = () => running?.page.location.reload();
@@ -48,6 +49,7 @@ export function Workbench() {
         {...screen}
         onLoad={(event) => onLoad(event.currentTarget.contentWindow as Window)}
       />
+      {!running && <aside>Getting the phone ready…</aside>}
       {running && (
         <aside>
           <h1>Downstage on a phone</h1>
