@@ -12,13 +12,13 @@ export async function keepHouse(stores: Stores, now: number): Promise<void> {
 }
 
 /** Keeps house at start and then hourly, until the app closes. */
-export function scheduleHousekeeping(app: FastifyInstance, stores: Stores): void {
+export function scheduleHousekeeping(app: FastifyInstance, stores: Stores, now = Date.now): void {
   let round = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
 
   function startRound() {
     round = round
-      .then(() => keepHouse(stores, Date.now()))
+      .then(() => keepHouse(stores, now()))
       .catch((err: unknown) => app.log.error({ err }, 'housekeeping failed'));
   }
 

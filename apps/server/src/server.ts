@@ -17,7 +17,7 @@ export async function createServer(addresses: StoreAddresses, options: AppOption
   const stores = await openStores(addresses);
   const app = createApp(stores, options);
   hangUpWhileClosing(app);
-  scheduleHousekeeping(app, stores);
+  scheduleHousekeeping(app, stores, options.now);
   app.addHook('onClose', stores.close);
   return app;
 }

@@ -1,0 +1,44 @@
+import { addRecord } from '@downstage/client/library';
+import { addSongs } from '@downstage/client/setlists';
+import { openStage } from '@downstage/client/stage';
+import { shownPage } from '@downstage/core/stage';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { PASSWORD } from '../server/support/api';
+import { serverForTests } from '../server/support/backends';
+import { syncInTurn, twoDevices } from './support/devices';
+
+describe('sync never disturbs the stage', () => {
+  const server = serverForTests();
+  let phone, website, songs, setlistId, stage, asOpened;
+
+  beforeEach(async () => {
+    ({ phone, website } = await twoDevices(server));
+    songs = [await phone.addSong({ lyrics: 'As rehearsed' }), await phone.addSong({ title: 'Lantern' })];
+    setlistId = (await addRecord(phone.library, 'setlists', { name: 'Friday Gig' })).id;
+    await addSongs(phone, setlistId, songs);
+    await syncInTurn(phone, website);
+    stage = await openStage(phone, { setlistId });
+    asOpened = stage.store.getState();
+  });
+
+  test('what the website changes during the gig shows only when the stage opens again', async () => {
+    await website.editSong(songs[0], { lyrics: 'Rewritten', transpose: 5 });
+    await website.editSong(songs[1], { deleted: true });
+    await syncInTurn(website, phone);
+
+    expect(stage.store.getState()).toBe(asOpened);
+    expect(shownPage(asOpened).song).toMatchObject({ lyrics: 'As rehearsed', transpose: 0 });
+    const { pages } = (await openStage(phone, { setlistId })).store.getState();
+    expect(pages).toMatchObject([{ song: { lyrics: 'Rewritten', transpose: 5 } }]);
+  });
+
+  test('being signed out during the gig changes nothing on screen and asks nothing', async () => {
+    for (const { id } of phone.notices.store.getState().shown) phone.notices.dismiss(id);
+    await website.account.changePassword(PASSWORD, 'and the truth');
+    await syncInTurn(phone);
+
+    expect(phone.isSignedIn()).toBe(false);
+    expect(stage.store.getState()).toBe(asOpened);
+    expect([phone.notices.store.getState().shown, phone.questions.store.getState().open]).toEqual([[], null]);
+  });
+});
