@@ -16,6 +16,7 @@ Object.assign(NativeModules, {
   RNAsyncStorage: small.asyncStorage,
   RNCClipboard: small.nativeClipboard,
   RNCNetInfo: small.netInfo,
+  RNCSafeAreaContext: small.safeArea,
   RNCWebViewModule: small.webViewModule,
   RNDocumentPicker: documentPicker,
   RNKeychainManager: small.keychainManager,

@@ -1,5 +1,4 @@
 // Builds the JavaScript of both release builds as Gradle and Xcode would, without either of them.
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import {
@@ -8,6 +7,7 @@ import {
   PLATFORMS,
   readJson,
   reportFaults,
+  run,
   runReactNative,
   WORKSPACE,
 } from './tools.mjs';
@@ -39,7 +39,7 @@ for (const platform of PLATFORMS) {
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${sourceMap}`,
   );
-  execFileSync(hermesc, ['-w', '-O', '-emit-binary', '-out', bytecode, bundle], { stdio: 'inherit' });
+  run(hermesc, '-w', '-O', '-emit-binary', '-out', bytecode, bundle);
 
   const { sources } = readJson(sourceMap) as { sources: string[] };
   const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -14,13 +14,19 @@ export const folderOfPackage = (name: string) =>
 
 export const readJson = (file: string): unknown => JSON.parse(readFileSync(file, 'utf8'));
 
-/** Runs one of React Native's own scripts in the app's folder, and returns what it printed. */
-export const runReactNative = (script: string, ...options: string[]) =>
-  execFileSync(process.execPath, [path.join(folderOfPackage('react-native'), script), ...options], {
+/** Returns what the program printed. If it fails, that is shown and this script ends too. */
+export function run(program: string, ...options: string[]): string {
+  const { status, stdout, stderr, error } = spawnSync(program, options, {
     cwd: APP_FOLDER,
     encoding: 'utf8',
-    stdio: 'pipe',
   });
+  if (status === 0) return stdout;
+  console.error(error?.message ?? stdout + stderr);
+  process.exit(1);
+}
+
+export const runReactNative = (script: string, ...options: string[]) =>
+  run(process.execPath, path.join(folderOfPackage('react-native'), script), ...options);
 
 export function reportFaults(heading: string, faults: string[]) {
   if (faults.length === 0) return;

@@ -60,3 +60,9 @@ export const blobUtil = {
 };
 
 export const webViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
+
+export const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+export const safeArea = { getConstants: () => ({ initialWindowMetrics: WINDOW_METRICS }) };

@@ -42,6 +42,12 @@ describe('with a track', () => {
   test('knows its length before it plays', () =>
     expectReport({ playing: false, positionSec: 0, durationSec: TRACK_SEC, failed: false }));
 
+  test('tells a watcher who comes late', async () => {
+    await audioPlayer.seek(5);
+    const playback = await new Promise(audioPlayer.watch);
+    expect(playback).toMatchObject({ positionSec: 5, durationSec: TRACK_SEC });
+  });
+
   test('plays, pauses and seeks while paused', async () => {
     await audioPlayer.play();
     playTo(12);

@@ -1,4 +1,5 @@
 import type { AudioPlayer, Playback } from '@downstage/client/playback';
+import { createQueue } from '@downstage/client/storage';
 import TrackPlayer, { RepeatMode, State } from 'react-native-track-player';
 import { setUpPlayer } from './setUpPlayer';
 
@@ -7,14 +8,9 @@ const ACTIVE_STATES = [State.Loading, State.Buffering, State.Ready, State.Playin
 
 const listeners = new Set<(playback: Playback) => void>();
 let isSetUp = false;
-let lastCommand: Promise<unknown> = Promise.resolve();
 
 /** Android's reset empties the queue 300 ms late, and would take a track loaded meanwhile with it. */
-function inTurn(command: () => Promise<void>): Promise<void> {
-  const done = lastCommand.then(command);
-  lastCommand = done.catch(() => undefined);
-  return done;
-}
+const inTurn = createQueue();
 
 /** Setting up starts a service on Android, so it waits until there is something to play. */
 const afterSetUp = (command: () => Promise<unknown>) =>
@@ -60,6 +56,8 @@ export const audioPlayer: AudioPlayer = {
   unload: () => ifSetUp(() => TrackPlayer.reset()),
   watch(listener) {
     listeners.add(listener);
+    // The track may have become ready, or failed, already.
+    void reportPlayback();
     return () => listeners.delete(listener);
   },
 };

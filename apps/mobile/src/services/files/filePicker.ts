@@ -1,5 +1,5 @@
 import type { PickedFile } from '@downstage/client';
-import { LIMITS } from '@downstage/core/records';
+import { isTooLarge } from '@downstage/core/importing';
 import { read, stat } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
@@ -47,7 +47,7 @@ async function bringIn(picked: DocumentPickerResponse): Promise<{ file: PickedFi
   // iOS spells an accented letter as two characters.
   const name = picked.name?.normalize() ?? 'Untitled';
   // It will be refused, and copying it first could take minutes.
-  if (size !== null && size > LIMITS.fileBytes) return { file: fileAt(uri, name, size) };
+  if (size !== null && isTooLarge({ name, sizeBytes: size })) return { file: fileAt(uri, name, size) };
 
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
