@@ -1,4 +1,4 @@
-import type { Setlist, SetlistFields } from '@downstage/core/records';
+import type { SetlistFields } from '@downstage/core/records';
 import { changeItem, copyOfSetlist, leftOutLabel, type Timing } from '@downstage/core/setlists';
 import { localDay } from '@downstage/core/time';
 import { addRecord, changeRecords, newRecord } from '../library';

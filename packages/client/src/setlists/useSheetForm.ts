@@ -2,8 +2,7 @@ import { readForm } from '@downstage/core/records';
 import type { FormRules } from '@downstage/core/setlists';
 import { useRef, useState } from 'react';
 import { useClient } from '../context';
-import { useForm } from '../forms';
-import { DISCARD_QUESTION } from '../forms/discardQuestion';
+import { DISCARD_QUESTION, fieldProps, useForm } from '../forms';
 
 export interface SheetForm<Name extends string = string> {
   field: (name: Name) => { value: string; error: string | undefined; onChangeText: (text: string) => void };
@@ -26,7 +25,7 @@ export function useSheetForm<Name extends string, Values>(
   const [{ initial, schema }] = useState(rulesAtOpening);
   // The sheet can still be tapped while it slides away.
   const isSaved = useRef(false);
-  const { texts, errors, busy, failure, set, submit } = useForm({
+  const form = useForm({
     initial,
     read: (typed) => readForm(schema, typed),
     async save(values) {
@@ -37,14 +36,14 @@ export function useSheetForm<Name extends string, Values>(
   });
 
   return {
-    field: (name) => ({ value: texts[name], error: errors[name], onChangeText: (text) => set(name, text) }),
-    busy,
-    failure,
+    field: (name) => fieldProps(form, name),
+    busy: form.busy,
+    failure: form.failure,
     async submit() {
-      if (!isSaved.current) await submit();
+      if (!isSaved.current) await form.submit();
     },
     async cancel() {
-      const isTyped = (Object.keys(texts) as Name[]).some((name) => texts[name] !== initial[name]);
+      const isTyped = (Object.keys(initial) as Name[]).some((name) => form.texts[name] !== initial[name]);
       if (isSaved.current || !isTyped || (await questions.confirm(DISCARD_QUESTION))) onClose();
     },
   };

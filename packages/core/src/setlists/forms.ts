@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { SongSummary } from '../library';
 import { itemFieldSchemas, LIMITS, setlistFieldSchemas, shownNotes, type Setlist } from '../records';
+import { typedDuration } from '../songs';
 import type { BreakValues, SongItemValues } from './order';
 import type { ShowPlan } from './plan';
 import { minutesText, parseClock, parseSpan } from './typedTimes';
@@ -68,7 +69,7 @@ export const noteForm = ({ note }: SongItemValues) => ({
 /** One field for each song, named by its id. */
 export const lengthsForm = (songs: SongSummary[]) => ({
   initial: Object.fromEntries(songs.map(({ id }) => [id, ''])),
-  schema: z.record(z.string(), span(1, LIMITS.durationSec, 'Enter a length such as 3:30.')),
+  schema: z.record(z.string(), typedDuration),
 });
 
 type BreakTiming = { id: string } & Pick<BreakValues, 'breakSec' | 'setTargetSec'>;

@@ -19,14 +19,16 @@ const optional = (read: (text: string) => unknown) =>
 
 const DURATION_HINT = `Use minutes and seconds, such as 3:30, up to ${formatLength(LIMITS.durationSec.max)}.`;
 
+export const typedDuration = optional(parseLength).pipe(
+  z.number(DURATION_HINT).max(LIMITS.durationSec.max, DURATION_HINT).nullable(),
+);
+
 const formSchema = z.object({
   title: trimmed.pipe(songFieldSchemas.title),
   artist: optional(String).pipe(songFieldSchemas.artist),
   key: optional(parseKey).pipe(songFieldSchemas.key),
   tempoBpm: optional(Number).pipe(songFieldSchemas.tempoBpm),
-  durationSec: optional(parseLength).pipe(
-    z.number(DURATION_HINT).max(LIMITS.durationSec.max, DURATION_HINT).nullable(),
-  ),
+  durationSec: typedDuration,
   notes: songFieldSchemas.notes,
   lyrics: songFieldSchemas.lyrics,
 });
