@@ -25,8 +25,8 @@
 }
 
 .chart-chorus {
-  padding-inline-start: var(--gap-medium);
-  border-inline-start: 3px solid var(--accent);
+  padding-inline-start: 0.7em;
+  border-inline-start: 0.2em solid var(--accent);
 }
 
 .chart-blank {

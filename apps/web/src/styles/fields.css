@@ -18,11 +18,11 @@
   display: flex;
   align-items: center;
 
-  &:has(> :is(input, textarea):focus-within) {
+  &:has(> :is(input, select, textarea):focus-within) {
     outline: 2px solid var(--edge, var(--green-text));
     outline-offset: -1px;
   }
-  > :is(input, textarea) {
+  > :is(input, select, textarea) {
     flex: 1;
     align-self: stretch;
     width: 100%;
@@ -51,8 +51,11 @@
   &:has([aria-invalid='true']) {
     --edge: var(--red-text);
   }
-  > input,
-  &:is(select) {
+  > select {
+    margin-right: var(--gap-small);
+    background: var(--card);
+  }
+  > :is(input, select) {
     padding-inline: var(--gap-medium);
     border-radius: var(--corner-field);
   }
@@ -84,6 +87,10 @@
 
   .lucide {
     color: var(--third-text);
+  }
+  ::-webkit-search-cancel-button {
+    filter: grayscale(1);
+    cursor: pointer;
   }
 }
 

@@ -25,6 +25,9 @@
     grid-template-columns: 100%;
     gap: var(--gap-large);
   }
+  &:has(.stepper) {
+    width: 600px;
+  }
   &::backdrop {
     background: var(--backdrop);
     animation: appear var(--quick);
@@ -72,7 +75,7 @@
     position-try-fallbacks: flip-block, flip-inline, --centred;
 
     &.picker {
-      position-area: bottom;
+      position-area: bottom span-right;
     }
   }
 

@@ -1,6 +1,5 @@
 .running-order {
   container-type: inline-size;
-  margin-top: var(--gap-small);
 
   li,
   .order-end {
@@ -117,8 +116,11 @@ li:has(> .order-break) {
   padding-block: var(--gap-medium) var(--gap-small);
   border-bottom: var(--hairline);
 
-  h3 {
+  h2 {
     font-size: var(--size-lead);
+  }
+  .running-order > & {
+    padding-top: var(--gap-tight);
   }
   [data-dnd-dragging] > & {
     visibility: hidden;

@@ -1,6 +1,6 @@
 .setlist-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 340px), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 310px), 1fr));
   gap: var(--gap-large);
 }
 
@@ -62,31 +62,52 @@
 .setlist-editor {
   display: flex;
   align-items: start;
-}
 
-.overview-tools,
-.order-tools {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--gap-small);
-  align-items: center;
-
-  > :first-child {
-    margin-right: auto;
+  > .page {
+    gap: var(--gap-large);
   }
 }
 
-.order-tools {
-  column-gap: var(--gap-tight);
+.setlist-facts {
+  --icon: 15px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 var(--gap-large);
+  align-items: center;
+  width: 100%;
 
-  @media (width < 600px) {
-    h2 {
-      width: 100%;
+  button {
+    display: flex;
+    gap: 5px;
+    align-items: center;
+    min-height: 28px;
+    font-size: var(--size-label);
+    text-decoration: underline dotted var(--outline);
+    text-underline-offset: 4px;
+
+    @media (pointer: coarse) {
+      min-height: var(--control);
     }
-    .button {
-      gap: var(--gap-tight);
-      padding-inline: 10px;
-    }
+  }
+  button:hover {
+    text-decoration: underline;
+  }
+}
+
+.setlist-tools {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--gap-small);
+  justify-content: space-between;
+}
+
+.order-tools {
+  gap: 0;
+  margin-inline: calc(-1 * var(--gap-small));
+
+  .button {
+    gap: 5px;
+    padding-inline: var(--gap-small);
   }
 }
 

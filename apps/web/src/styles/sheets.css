@@ -10,6 +10,10 @@
 
   .button {
     margin-left: auto;
+
+    @media (width < 500px) {
+      width: 100%;
+    }
   }
 }
 
@@ -57,7 +61,7 @@
 }
 
 .floor-songs {
-  font-size: var(--title-size);
+  font-size: var(--type-size);
   font-weight: 750;
   line-height: 1.12;
   letter-spacing: -0.02em;
@@ -103,17 +107,28 @@
 }
 
 .contents {
-  margin-top: var(--gap-section);
-  font-size: var(--size-lead);
+  margin-top: 1.2em;
+  font-size: var(--type-size);
+
+  h3 {
+    font-size: inherit;
+    break-after: avoid;
+  }
 
   li {
     display: grid;
     grid-template-columns: 4ch 1fr auto;
     gap: var(--gap-small);
-    padding-block: 6px;
+    padding-block: 0.25em;
     border-bottom: var(--hairline);
     break-inside: avoid;
   }
+}
+
+.sheet .chart {
+  columns: var(--columns);
+  column-gap: 2cqw;
+  font-size: var(--type-size);
 }
 
 .printed-pdf canvas {

@@ -167,9 +167,16 @@
     .side-sync:has(.green) {
       display: none;
     }
-    .side-link,
-    .side-sync {
+    .side-link {
       flex: 1;
+    }
+    .side-sync {
+      --icon: 15px;
+      position: absolute;
+      top: -6px;
+      right: 0;
+      z-index: 1;
+      pointer-events: none;
     }
   }
   .side-group,

@@ -18,8 +18,10 @@
   display: none;
 }
 
-.song-content .chart {
-  font-size: var(--size-section);
+@media (width >= 600px) {
+  .song-content .chart {
+    font-size: var(--size-section);
+  }
 }
 
 .song-setlists {
@@ -35,10 +37,17 @@
 .card-tools {
   display: flex;
   flex-wrap: wrap;
-  gap: var(--gap-small) var(--gap-large);
-  justify-content: space-between;
+  gap: var(--gap-small);
+  align-items: center;
   padding: var(--gap-medium) var(--gap-large);
   border-bottom: var(--hairline);
+
+  > .cluster {
+    display: contents;
+  }
+  > :last-child {
+    margin-left: auto;
+  }
 }
 
 .player {
@@ -59,6 +68,7 @@
     flex: 1;
     min-width: 0;
     height: var(--control);
+    accent-color: var(--accent);
   }
 }
 

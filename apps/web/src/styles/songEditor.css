@@ -70,9 +70,13 @@
 
   textarea {
     padding: var(--gap-medium) var(--gap-large);
+    resize: none;
     font-family: var(--monospaced);
     line-height: 1.6;
-    resize: none;
+
+    @media (pointer: fine) and (width < 1500px) {
+      font-size: var(--size-label);
+    }
   }
   .banner {
     margin: var(--gap-small);
@@ -100,7 +104,8 @@
 }
 
 .preview {
-  height: var(--pane);
+  flex: 1 1 auto;
+  max-height: var(--pane);
   overflow-y: auto;
   border-radius: var(--corner-field);
 }

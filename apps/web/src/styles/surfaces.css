@@ -12,7 +12,7 @@
   padding: var(--gap-medium) var(--gap-large);
 
   > .words {
-    flex-basis: 130px;
+    flex-basis: 100px;
   }
   > .cluster {
     margin-left: auto;

@@ -18,10 +18,6 @@
   color: var(--second-text);
 }
 
-.washed {
-  background: var(--wash);
-}
-
 .solid {
   background: var(--fill, var(--solid));
   color: var(--on-solid);

@@ -20,8 +20,12 @@ function SungLine({ line }: { line: LyricLine }) {
         <span key={index} dir={word.direction} className="chart-row">
           {word.segments.map(({ above, isCue, text }, position) => (
             <span key={position} className="chart-segment">
-              {above !== null && <bdi className={isCue ? 'chart-cue' : 'chart-chord'}>{above}</bdi>}
-              {hasText && <span className="chart-words">{text || ' '}</span>}
+              {above !== null && (
+                <bdi data-testid="chord" className={isCue ? 'chart-cue' : 'chart-chord'}>
+                  {above}
+                </bdi>
+              )}
+              {hasText && <span>{text || ' '}</span>}
             </span>
           ))}
         </span>
@@ -53,6 +57,7 @@ export const ChartView = memo(function ChartView({ chart, song }: { chart: Chart
       {chart.lines.map((line, index) => (
         <div
           key={index}
+          data-testid="chart-line"
           className={clsx('chart-line', `chart-${line.kind}`, line.inChorus && 'chart-chorus')}
         >
           <LineContent line={line} />

@@ -6,7 +6,7 @@ export function ChordsSwitch() {
   const { settings, notices } = useClient();
   return (
     <Switch
-      label="Show chords"
+      label="Chords"
       checked={useSetting('showChords')}
       onChange={(showChords) => notices.attempt(settings.change({ showChords }))}
     />

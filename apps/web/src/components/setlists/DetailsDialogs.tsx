@@ -1,5 +1,6 @@
 import { useDetailsForm, useNewSetlistForm } from '@downstage/client/setlists';
 import type { Setlist } from '@downstage/core/records';
+import { HINTS } from '@downstage/core/wording';
 import { Field, FormDialog, TextArea } from '../ui';
 
 function DetailsFields({ form }: { form: ReturnType<typeof useDetailsForm> }) {
@@ -10,7 +11,7 @@ function DetailsFields({ form }: { form: ReturnType<typeof useDetailsForm> }) {
         <Field label="Date" type="date" max="9999-12-31" {...form.field('gigDate')} />
         <Field label="Venue" {...form.field('venue')} />
       </div>
-      <TextArea label="Notes" placeholder="Load-in, parking, who to ask for" {...form.field('notes')} />
+      <TextArea label="Notes" placeholder={HINTS.setlistNotes} {...form.field('notes')} />
     </>
   );
 }

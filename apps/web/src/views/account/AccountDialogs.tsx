@@ -1,5 +1,6 @@
 import { useChangePasswordForm, useDeleteAccountForm } from '@downstage/client/account';
 import { fieldProps } from '@downstage/client/forms';
+import { HINTS } from '@downstage/core/wording';
 import { FormDialog, PasswordField } from '../../components/ui';
 
 export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
@@ -11,7 +12,7 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
       action="Save new password"
       form={{ ...form, submit, cancel: onClose }}
     >
-      <p className="quiet">Your other devices will be signed out, and keep their songs.</p>
+      <p className="quiet">{HINTS.changePassword}</p>
       <PasswordField label="Current password" {...fieldProps(form, 'currentPassword')} />
       <PasswordField isNew label="New password" {...fieldProps(form, 'newPassword')} />
     </FormDialog>

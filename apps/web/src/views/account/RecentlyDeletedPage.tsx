@@ -1,6 +1,7 @@
 import { useClient } from '@downstage/client';
 import { restoreRecords, useRecentlyDeleted, type DeletedRecord } from '@downstage/client/library';
 import { formatMoment } from '@downstage/core/time';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { ListMusic, Music, Trash, Undo2 } from 'lucide-react';
 import { Button, PageHeader, Row, StateCard, VirtualRows } from '../../components/ui';
 import { usePageRows } from '../../hooks/usePageRows';
@@ -40,11 +41,7 @@ export function RecentlyDeletedPage() {
           </VirtualRows>
         </div>
       ) : (
-        <StateCard
-          icon={Trash}
-          title="Nothing deleted"
-          message="Songs and setlists that you delete wait here, in case you want them back."
-        />
+        <StateCard icon={Trash} {...EMPTY_STATES.deleted} />
       )}
     </div>
   );

@@ -30,21 +30,22 @@ export function ColumnsCard({ source: { sheet, mapping }, label, disabled, onCha
             return (
               <div key={field} className="field">
                 <label htmlFor={id + field}>{FIELD_LABELS[field]}</label>
-                <select
-                  id={id + field}
-                  className="field-box"
-                  value={chosen?.column ?? ''}
-                  onChange={({ target: { value } }) =>
-                    onChange(mapColumn(mapping, field, value === '' ? null : Number(value)))
-                  }
-                >
-                  <option value="">None</option>
-                  {choices.map(({ column, label }) => (
-                    <option key={column} value={column}>
-                      {label}
-                    </option>
-                  ))}
-                </select>
+                <div className="field-box">
+                  <select
+                    id={id + field}
+                    value={chosen?.column ?? ''}
+                    onChange={({ target: { value } }) =>
+                      onChange(mapColumn(mapping, field, value === '' ? null : Number(value)))
+                    }
+                  >
+                    <option value="">None</option>
+                    {choices.map(({ column, label }) => (
+                      <option key={column} value={column}>
+                        {label}
+                      </option>
+                    ))}
+                  </select>
+                </div>
                 <p className="small">{chosen?.sample}</p>
               </div>
             );

@@ -1,6 +1,6 @@
 import { useSetlistPlan, type PlannedSetlist } from '@downstage/client/setlists';
 import { ListMusic, Printer } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { NavLink, useParams } from 'react-router';
 import { NotFound } from '../../components/NotFound';
 import { Button, LinkButton, PageHeader, StateCard } from '../../components/ui';
@@ -10,13 +10,22 @@ import { useIsPreparing } from './preparing';
 interface PrintPageProps {
   description: string;
   options?: ReactNode;
-  children: (planned: PlannedSetlist) => ReactNode;
+  Sheets: ComponentType<PlannedSetlist>;
+}
+
+function PrintButton() {
+  const isPreparing = useIsPreparing();
+  return (
+    <Button kind="solid" icon={Printer} busy={isPreparing} disabled={isPreparing} onClick={() => print()}>
+      Print or save as PDF
+    </Button>
+  );
 }
 
 /** The frame around a printout. Only the sheets inside it reach the paper. */
-export function PrintPage({ description, options, children }: PrintPageProps) {
+export function PrintPage({ description, options, Sheets }: PrintPageProps) {
   const planned = useSetlistPlan(useParams().setlistId);
-  const isPreparing = useIsPreparing();
+
   if (!planned) return <NotFound what="setlist" />;
   const { id, name } = planned.setlist;
   const isEmpty = planned.plan.songs.length === 0;
@@ -35,15 +44,7 @@ export function PrintPage({ description, options, children }: PrintPageProps) {
             </NavLink>
           </nav>
           {options}
-          <Button
-            kind="solid"
-            icon={Printer}
-            busy={isPreparing}
-            disabled={isEmpty || isPreparing}
-            onClick={() => print()}
-          >
-            Print or save as PDF
-          </Button>
+          {!isEmpty && <PrintButton />}
         </div>
       </div>
       {isEmpty ? (
@@ -51,7 +52,7 @@ export function PrintPage({ description, options, children }: PrintPageProps) {
           <LinkButton to={setlistPath(id)}>Add songs</LinkButton>
         </StateCard>
       ) : (
-        children(planned)
+        <Sheets {...planned} />
       )}
     </div>
   );

@@ -1,5 +1,6 @@
 import { useLastPlayed, type PlannedSetlist } from '@downstage/client/setlists';
 import { useSongSearch } from '@downstage/client/songs';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { Music, SearchX } from 'lucide-react';
 import { useRef, useState, type KeyboardEvent } from 'react';
@@ -64,19 +65,9 @@ export function LibraryPanel({ planned: { setlist, plan }, isDraggable, onAdd }:
             );
           }}
         </VirtualRows>
-        {ids.length === 0 && query !== '' && settled && (
-          <StateCard
-            icon={SearchX}
-            title="No songs match"
-            message="Try fewer words, or a line that you remember."
-          />
-        )}
+        {ids.length === 0 && query !== '' && settled && <StateCard icon={SearchX} {...EMPTY_STATES.search} />}
         {ids.length === 0 && query === '' && (
-          <StateCard
-            icon={Music}
-            title="No songs yet"
-            message="Type your first song, or bring in your chord charts, a spreadsheet or PDFs."
-          >
+          <StateCard icon={Music} {...EMPTY_STATES.library}>
             <LinkButton to="/songs/new">Add song</LinkButton>
           </StateCard>
         )}

@@ -2,6 +2,7 @@ import { useDroppable } from '@dnd-kit/react';
 import { useClient } from '@downstage/client';
 import { removeRow, type PlannedSetlist } from '@downstage/client/setlists';
 import { breakPlaces, type RowOutline, type SetOutline } from '@downstage/core/setlists';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { clsx } from 'clsx';
 import { ListMusic } from 'lucide-react';
 import { useRef } from 'react';
@@ -37,7 +38,7 @@ export function RunningOrder({ planned: { setlist, plan }, firstSet, rows, onOpe
   }
 
   return (
-    <div className="running-order">
+    <section aria-label="Running order" className="running-order">
       {heading(firstSet)}
       <ol ref={list}>
         {rows.map((row, index) => (
@@ -58,14 +59,8 @@ export function RunningOrder({ planned: { setlist, plan }, firstSet, rows, onOpe
         ))}
       </ol>
       <div ref={end.ref} className={clsx('order-end', end.isDropTarget && 'drop-here')}>
-        {rows.length === 0 && (
-          <StateCard
-            icon={ListMusic}
-            title="Nothing to play yet"
-            message="Add songs from your library, then drag them into order."
-          />
-        )}
+        {rows.length === 0 && <StateCard icon={ListMusic} {...EMPTY_STATES.runningOrder} />}
       </div>
-    </div>
+    </section>
   );
 }

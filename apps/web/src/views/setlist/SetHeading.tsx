@@ -29,7 +29,7 @@ export function SetHeading({
 }) {
   return (
     <div className="set-heading" data-testid="set-heading">
-      <h3>{name}</h3>
+      <h2>{name}</h2>
       <span className="small">{dotted(subtotal, hours)}</span>
       {gauge && (
         <div className="set-fit">

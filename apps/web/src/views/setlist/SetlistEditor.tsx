@@ -1,20 +1,22 @@
 import { DragDropProvider } from '@dnd-kit/react';
 import { useClient } from '@downstage/client';
 import { addSongs, useRunningOrder, type PlannedSetlist } from '@downstage/client/setlists';
-import { breakPlaces } from '@downstage/core/setlists';
-import { Clock, Coffee, Plus } from 'lucide-react';
+import { shownNotes } from '@downstage/core/records';
 import { useState } from 'react';
-import { Button, Dialog } from '../../components/ui';
+import { RecordBanners } from '../../components/RecordStanding';
+import { Dialog } from '../../components/ui';
 import { useMediaQuery } from '../../hooks/useMediaQuery';
 import { EditorDialog, type Subject } from './dialogs/EditorDialog';
 import { LibraryPanel } from './LibraryPanel';
 import { Overview } from './Overview';
 import { RunningOrder } from './RunningOrder';
+import { Toolbar } from './Toolbar';
 import { useDragging } from './useDragging';
 
 export function SetlistEditor({ planned }: { planned: PlannedSetlist }) {
   const client = useClient();
-  const { setlist, plan } = planned;
+  const { setlist } = planned;
+  const notes = shownNotes(setlist).trim();
   const { outline, move } = useRunningOrder(setlist);
   const [subject, setSubject] = useState<Subject | null>(null);
   const [isAdding, setAdding] = useState(false);
@@ -30,28 +32,18 @@ export function SetlistEditor({ planned }: { planned: PlannedSetlist }) {
       <div className="setlist-editor">
         <div className="page narrow">
           <Overview planned={planned} outline={outline} onOpen={setSubject} />
-          <section aria-label="Running order">
-            <div className="order-tools">
-              <h2>Running order</h2>
-              {!hasRoomForLibrary && (
-                <Button icon={Plus} onClick={() => setAdding(true)}>
-                  Add songs
-                </Button>
-              )}
-              <Button kind="plain" icon={Clock} onClick={() => setSubject({ type: 'timing' })}>
-                Timing
-              </Button>
-              <Button
-                kind="plain"
-                icon={Coffee}
-                disabled={breakPlaces(plan).length === 0}
-                onClick={() => setSubject({ type: 'newBreak' })}
-              >
-                Insert break
-              </Button>
-            </div>
-            <RunningOrder planned={planned} firstSet={outline.firstSet} rows={rows} onOpen={setSubject} />
-          </section>
+          <RecordBanners kind="setlists" record={setlist} />
+          <Toolbar
+            planned={planned}
+            onOpen={setSubject}
+            onAddSongs={hasRoomForLibrary ? undefined : () => setAdding(true)}
+          />
+          {notes && (
+            <section aria-label="Notes" dir="auto" tabIndex={0} className="card notes">
+              {notes}
+            </section>
+          )}
+          <RunningOrder planned={planned} firstSet={outline.firstSet} rows={rows} onOpen={setSubject} />
         </div>
         {hasRoomForLibrary && (
           <aside aria-label="Library" className="library-panel">

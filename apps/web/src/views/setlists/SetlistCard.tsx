@@ -1,6 +1,7 @@
 import { useSetlistPlan } from '@downstage/client/setlists';
 import { gigLabel, totalsLabel, untimedLabel } from '@downstage/core/setlists';
 import { countOf, dotted } from '@downstage/core/text';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { Printer, Share2 } from 'lucide-react';
 import { useState } from 'react';
 import { Link, useNavigate } from 'react-router';
@@ -39,7 +40,7 @@ export function SetlistCard({ setlistId, isPast }: { setlistId: string; isPast: 
         <Words title={name} hint={gigLabel(setlist)} />
         <Menu label={`More for ${setlist.name}`} actions={[copy, share, print, remove]} />
       </div>
-      <p className="setlist-card-songs">{titles.join(', ') || 'Nothing to play yet'}</p>
+      <p className="setlist-card-songs">{titles.join(', ') || EMPTY_STATES.runningOrder.title}</p>
       <p className="cluster setlist-card-totals">
         {dotted(totalsLabel(plan.totals), plan.sets.length > 1 && countOf(plan.sets.length, 'set'))}
         {untimed && <span className="tag amber">{untimed}</span>}

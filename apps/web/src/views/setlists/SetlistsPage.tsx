@@ -1,5 +1,6 @@
 import { useAgenda } from '@downstage/client/setlists';
 import { countOf } from '@downstage/core/text';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { ListMusic, Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -25,11 +26,7 @@ export function SetlistsPage() {
         {count > 0 && create}
       </PageHeader>
       {count === 0 && (
-        <StateCard
-          icon={ListMusic}
-          title="Create your first setlist"
-          message="Put your songs in order, add breaks, and see how long the show runs."
-        >
+        <StateCard icon={ListMusic} {...EMPTY_STATES.setlists}>
           {create}
         </StateCard>
       )}

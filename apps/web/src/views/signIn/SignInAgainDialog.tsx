@@ -1,5 +1,6 @@
 import { useClient } from '@downstage/client';
 import { signOutAndClear } from '@downstage/client/account';
+import { HINTS } from '@downstage/core/wording';
 import { Button, Dialog } from '../../components/ui';
 import { SignInForm } from './SignInForm';
 
@@ -8,7 +9,7 @@ export function SignInAgainDialog() {
   const client = useClient();
   return (
     <Dialog title="Sign in again">
-      <p className="quiet">You were signed out. Your songs are still here, and will sync once you sign in.</p>
+      <p className="quiet">{HINTS.signInAgain}</p>
       <SignInForm mode="signIn" />
       <Button kind="plain" onClick={() => signOutAndClear(client)}>
         Sign out of this browser

@@ -2,6 +2,7 @@ import { useClient } from '@downstage/client';
 import { changeRecords } from '@downstage/client/library';
 import { useChart, useTransposing } from '@downstage/client/transposing';
 import type { Song } from '@downstage/core/records';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { FileText } from 'lucide-react';
 import { useState } from 'react';
 import { ChartView } from '../../components/chart/ChartView';
@@ -38,7 +39,7 @@ export function SongContent({ song, hasLyrics }: { song: Song; hasLyrics: boolea
     if (pdfId && (view === 'pdf' || !hasLyrics)) return <PdfCard key={pdfId} attachmentId={pdfId} />;
     if (hasLyrics) return <SongChart song={song} />;
     return (
-      <StateCard icon={FileText} title="No lyrics yet" message="Type or paste the words, or attach a PDF.">
+      <StateCard icon={FileText} {...EMPTY_STATES.lyrics}>
         <LinkButton to={songEditorPath(song.id)}>Add lyrics</LinkButton>
       </StateCard>
     );

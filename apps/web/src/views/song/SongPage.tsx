@@ -6,7 +6,7 @@ import { dotted } from '@downstage/core/text';
 import { useParams } from 'react-router';
 import { PlayerCard } from '../../components/media/PlayerCard';
 import { NotFound } from '../../components/NotFound';
-import { RecordBanners, SyncMark } from '../../components/RecordStanding';
+import { RecordBanners } from '../../components/RecordStanding';
 import { KeyTile } from '../../components/Tiles';
 import { Group, PageHeader } from '../../components/ui';
 import { SongActions } from './SongActions';
@@ -27,12 +27,7 @@ export function SongPage() {
         kicker="Song"
         title={song.title}
         tile={<KeyTile name={soundingKey(summary)} className="hero" />}
-        details={
-          <>
-            <span>{dotted(song.artist, tempoLabel(song), durationLabel(song))}</span>
-            <SyncMark record={song} />
-          </>
-        }
+        details={dotted(song.artist, tempoLabel(song), durationLabel(song))}
       >
         {!song.deleted && <SongActions song={song} />}
       </PageHeader>

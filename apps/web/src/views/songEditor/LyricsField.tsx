@@ -1,5 +1,6 @@
 import type { SongEditor } from '@downstage/client/songs';
 import { EDITOR_TAGS, insertTag, type EditorTag } from '@downstage/core/charts';
+import { HINTS } from '@downstage/core/wording';
 import { WandSparkles, X } from 'lucide-react';
 import { useRef } from 'react';
 import { Banner, Button, IconButton, TextArea } from '../../components/ui';
@@ -10,7 +11,16 @@ function typeInto(area: HTMLTextAreaElement, text: string) {
   document.execCommand('insertText', false, text);
 }
 
-export function LyricsField({ editor: { texts, errors, setLyrics, conversion } }: { editor: SongEditor }) {
+interface LyricsFieldProps {
+  editor: SongEditor;
+  /** Told how far down the text is scrolled, from 0 to 1. */
+  onScroll: (fraction: number) => void;
+}
+
+export function LyricsField({
+  editor: { texts, errors, setLyrics, conversion },
+  onScroll,
+}: LyricsFieldProps) {
   const ref = useRef<HTMLTextAreaElement>(null);
 
   function insert(tag: EditorTag) {
@@ -31,11 +41,14 @@ export function LyricsField({ editor: { texts, errors, setLyrics, conversion } }
       ref={ref}
       label="Lyrics"
       className="lyrics-field"
-      placeholder="Put each [G]chord in brackets, just be[C]fore its syllable."
+      placeholder={HINTS.lyrics}
       spellCheck={false}
       value={texts.lyrics}
       error={errors.lyrics}
       onChangeText={setLyrics}
+      onScroll={({ currentTarget: area }) =>
+        onScroll(area.scrollTop / (area.scrollHeight - area.clientHeight))
+      }
       leading={
         <div role="group" aria-label="Tags" className="tag-toolbar">
           {EDITOR_TAGS.map((tag) => (
@@ -54,11 +67,7 @@ export function LyricsField({ editor: { texts, errors, setLyrics, conversion } }
       }
       trailing={
         conversion && (
-          <Banner
-            tone="green"
-            icon={WandSparkles}
-            text="These chords sit above the words. Convert them so they can be transposed?"
-          >
+          <Banner tone="green" icon={WandSparkles} text={HINTS.convertPaste}>
             <Button onClick={thenType(conversion.apply)}>Convert</Button>
             <IconButton icon={X} label="Keep as pasted" onClick={thenType(conversion.dismiss)} />
           </Banner>

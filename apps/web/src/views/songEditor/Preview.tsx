@@ -1,11 +1,18 @@
 import { readChart } from '@downstage/core/charts';
 import { parseKey } from '@downstage/core/chords';
 import type { SongForm } from '@downstage/core/songs';
-import { useDeferredValue, useId, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useId, useMemo, type ReactNode, type Ref } from 'react';
 import { ChartView } from '../../components/chart/ChartView';
 
-/** The chart as it is written, drawn behind the typing so that a long one never slows it. `children` show while it is empty. */
-export function Preview({ texts, children }: { texts: SongForm; children: ReactNode }) {
+interface PreviewProps {
+  texts: SongForm;
+  ref: Ref<HTMLElement>;
+  /** Offered while there are no lyrics. */
+  children: ReactNode;
+}
+
+/** The chart as it is written, drawn behind the typing so that a long one never slows it. */
+export function Preview({ texts, ref, children }: PreviewProps) {
   const labelId = useId();
   const { title, artist, key, lyrics } = useDeferredValue(texts);
   const chart = useMemo(() => readChart(lyrics, { key: parseKey(key) }), [lyrics, key]);
@@ -13,7 +20,7 @@ export function Preview({ texts, children }: { texts: SongForm; children: ReactN
   return (
     <div className="field">
       <h2 id={labelId}>Preview</h2>
-      <section aria-labelledby={labelId} tabIndex={0} className="card preview">
+      <section ref={ref} aria-labelledby={labelId} tabIndex={0} className="card preview">
         {lyrics.trim() === '' ? (
           <div className="preview-empty">
             <p className="quiet">

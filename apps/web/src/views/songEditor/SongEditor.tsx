@@ -21,6 +21,12 @@ export function SongEditor({ song }: { song: Song | null }) {
   const shortcut = useRef<HTMLButtonElement>(null);
   useShortcut('S', () => shortcut.current?.click());
 
+  const preview = useRef<HTMLElement>(null);
+  function scrollPreview(fraction: number) {
+    const pane = preview.current;
+    pane?.scrollTo({ top: fraction * (pane.scrollHeight - pane.clientHeight) });
+  }
+
   return (
     <Form
       className="page song-editor"
@@ -49,8 +55,8 @@ export function SongEditor({ song }: { song: Song | null }) {
         <Field label="Duration" placeholder="mm:ss" {...fieldProps(editor, 'durationSec')} />
       </div>
       <div className="halves">
-        <LyricsField editor={editor} />
-        <Preview texts={texts}>
+        <LyricsField editor={editor} onScroll={scrollPreview} />
+        <Preview ref={preview} texts={texts}>
           {searchUrl && (
             <LinkButton to={searchUrl} target="_blank" rel="noreferrer" icon={Globe}>
               Search lyrics

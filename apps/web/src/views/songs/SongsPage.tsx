@@ -2,6 +2,7 @@ import { useLibrary } from '@downstage/client/library';
 import { useSongSearch } from '@downstage/client/songs';
 import { useLongSync } from '@downstage/client/sync';
 import { countOf } from '@downstage/core/text';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import { FolderInput, Music, Plus, RefreshCw, SearchX } from 'lucide-react';
 import { SearchField } from '../../components/SearchField';
 import { Banner, LinkButton, PageHeader, StateCard } from '../../components/ui';
@@ -30,13 +31,7 @@ function SearchableSongs() {
       {search.ids.length > 0 ? (
         <SongTable search={search} view={view} onChangeView={changeView} selection={selection} />
       ) : (
-        search.settled && (
-          <StateCard
-            icon={SearchX}
-            title="No songs match"
-            message="Try fewer words, or a line that you remember."
-          />
-        )
+        search.settled && <StateCard icon={SearchX} {...EMPTY_STATES.search} />
       )}
     </div>
   );
@@ -65,11 +60,7 @@ export function SongsPage() {
       <Banner tone="green" icon={RefreshCw} text={longSync?.label} />
       {count !== 0 && <SearchableSongs />}
       {count === 0 && !longSync && (
-        <StateCard
-          icon={Music}
-          title="No songs yet"
-          message="Type your first song, or bring in your chord charts, a spreadsheet or PDFs."
-        >
+        <StateCard icon={Music} {...EMPTY_STATES.library}>
           {WAYS_IN}
         </StateCard>
       )}

@@ -1,5 +1,6 @@
 import { useBreakForm, useNewBreakForm } from '@downstage/client/setlists';
 import type { BreakItem } from '@downstage/core/records';
+import { HINTS } from '@downstage/core/wording';
 import { ChevronDown, ChevronUp } from 'lucide-react';
 import { Field, FormDialog, IconButton } from '../../../components/ui';
 import { NumberField } from './NumberField';
@@ -8,7 +9,7 @@ import type { SetlistDialogProps } from './types';
 function BreakFields({ form }: { form: ReturnType<typeof useBreakForm> }) {
   return (
     <>
-      <Field label="Label" placeholder="Optional, such as Interval" {...form.field('breakLabel')} />
+      <Field label="Label" placeholder={HINTS.breakLabel} {...form.field('breakLabel')} />
       <div className="field-pair">
         <NumberField label="Break length" {...form.field('breakSec')} />
         <NumberField label="Next set’s length" {...form.field('setTargetSec')} />

@@ -1,5 +1,6 @@
 import { useFit } from '@downstage/client/setlists';
 import { gaugeOf, setName, type PlannedSet } from '@downstage/core/setlists';
+import { HINTS } from '@downstage/core/wording';
 import { ArrowLeftRight, Minus, Plus } from 'lucide-react';
 import { Banner, Dialog, Words } from '../../../components/ui';
 import { Gauge } from '../SetHeading';
@@ -15,10 +16,7 @@ export function FitDialog({ planned, set, onClose }: SetlistDialogProps & { set:
       {gauge && <Gauge {...gauge} />}
       <Banner tone="amber" text={caution} />
       {suggestions.length === 0 ? (
-        <p className="quiet">
-          No change of one or two songs gets closer. Fit chooses from songs that have a length and are not in
-          this setlist yet.
-        </p>
+        <p className="quiet">{HINTS.noFit}</p>
       ) : (
         <fieldset className="dialog-list">
           <legend className="kicker">Closest first</legend>

@@ -1,4 +1,5 @@
 import { useLengthsForm, useTimingForm } from '@downstage/client/setlists';
+import { HINTS } from '@downstage/core/wording';
 import { Field, FormDialog } from '../../../components/ui';
 import { NumberField } from './NumberField';
 import type { SetlistDialogProps } from './types';
@@ -8,9 +9,7 @@ export function TimingDialog({ planned, onClose }: SetlistDialogProps) {
   const usualTarget = form.field('setTargetSec');
   return (
     <FormDialog title="Timing" form={form}>
-      <p className="quiet">
-        Fill in any of these to see when each song starts and whether each set fits its slot.
-      </p>
+      <p className="quiet">{HINTS.timing}</p>
       <div className="field-pair">
         <Field label="Start time" hint="Such as 20:30" {...form.field('startTime')} />
         <NumberField label="Gap" unit="seconds" hint="Between songs" {...form.field('gapSec')} />
@@ -34,9 +33,7 @@ export function LengthsDialog({ planned, onClose }: SetlistDialogProps) {
   const { form, songs } = useLengthsForm(planned, onClose);
   return (
     <FormDialog title="Missing lengths" form={form}>
-      <p className="quiet">
-        A length is saved with its song, so it counts in every setlist. Skip any that you don’t know.
-      </p>
+      <p className="quiet">{HINTS.missingLengths}</p>
       {songs.map(({ id, title }) => (
         <Field key={id} label={title} placeholder="mm:ss" {...form.field(id)} />
       ))}
