@@ -50,6 +50,8 @@ export function Field({
           cursorColor={palette.accent}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           disableFullscreenUI
+          // iOS lifts a field above the keyboard only if the field grows instead of scrolling inside.
+          scrollEnabled={false}
           style={[styles.input, input.multiline && styles.lines, inputStyle]}
           onFocus={(event) => {
             setFocused(true);

@@ -1,19 +1,22 @@
 import { GAPS } from '@downstage/core/design';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, themedStyles } from '../../theme';
+import { useAndroidKeyboardHeight } from './useAndroidKeyboardHeight';
 
 /** A screen's ground. Its content stays clear of the notch, the home bar and the keyboard. */
 export function Page({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabs ? 0 : bottom;
+  const keyboard = useAndroidKeyboardHeight();
+  // The tab bar covers the bottom inset, until it hides for the keyboard.
+  const paddingBottom = isAboveTabs && keyboard === 0 ? 0 : bottom + keyboard;
   return (
     <View style={[styles.ground, { paddingTop: top, paddingRight: right, paddingBottom, paddingLeft: left }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <KeyboardAvoidingView enabled={Platform.OS === 'ios'} behavior="padding" style={styles.column}>
         {children}
       </KeyboardAvoidingView>
     </View>

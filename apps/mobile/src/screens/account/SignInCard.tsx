@@ -28,6 +28,7 @@ export function SignInCard({ onSignedIn }: { onSignedIn: () => void }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => password.current?.focus()}
         {...fieldProps(form, 'email')}
       />

@@ -69,6 +69,7 @@ function SongEditor({ song, navigation, route }: ScreenProps<'SongEditor'> & { s
         <View onLayout={({ nativeEvent }) => (lyricsTop.current = nativeEvent.layout.y)}>
           <Field
             multiline
+            scrollEnabled
             label="Lyrics"
             placeholder="Put each [G]chord in brackets, just be[C]fore its syllable."
             autoCorrect={false}
