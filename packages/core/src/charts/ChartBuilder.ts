@@ -20,11 +20,13 @@ export class ChartBuilder {
   private readonly brackets: WrittenChart['brackets'] = new Map();
   /** A chorus under a plain heading has no closing directive, so a blank line ends it. */
   private chorusEndsAt: 'directive' | 'blank' | null = null;
+  private hasLyrics = false;
   private isChorusEmpty = true;
   private latestChorus = { lines: [] as WrittenLine[], size: 0 };
   private recalledSize = 0;
 
   addLyric(text: string): void {
+    this.hasLyrics = true;
     const segments = splitSegments(text);
     for (const segment of segments) {
       if (segment.above === null) continue;
@@ -35,7 +37,7 @@ export class ChartBuilder {
     this.add({ kind: 'lyric', inChorus: this.chorusEndsAt !== null, segments }, text.length);
   }
 
-  addText(kind: 'tab' | 'grid' | 'comment' | 'keyChange', text: string): void {
+  addText(kind: 'tab' | 'grid' | 'comment' | 'smallPrint' | 'keyChange', text: string): void {
     if (text) this.add({ kind, inChorus: this.chorusEndsAt !== null, text }, text.length);
   }
 
@@ -58,6 +60,8 @@ export class ChartBuilder {
         return this.setField(directive.field, directive.value);
       case 'comment':
         return this.addText('comment', directive.text);
+      case 'otherField':
+        return this.addText(this.hasLyrics ? 'comment' : 'smallPrint', directive.text);
       case 'start':
         return this.start(directive.section, directive.label);
       case 'recall':

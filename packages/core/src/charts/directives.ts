@@ -3,7 +3,7 @@ import { HEADER_FIELDS, type HeaderField } from './types';
 
 export type Directive =
   | { kind: 'field'; field: HeaderField; value: string }
-  | { kind: 'comment'; text: string }
+  | { kind: 'comment' | 'otherField'; text: string }
   | { kind: 'start'; section: string; label: string }
   | { kind: 'recall'; label: string }
   | { kind: 'end'; section: string }
@@ -51,6 +51,12 @@ function fieldDirective({ name, value }: { name: string; value: string }): Direc
   return field && { kind: 'field', field, value };
 }
 
+function unknownDirective(text: string): Directive {
+  const label = /^[\w -]{1,30}:/.exec(text)?.[0];
+  if (!label) return { kind: 'comment', text };
+  return { kind: 'otherField', text: `${label} ${text.slice(label.length).trim()}`.trim() };
+}
+
 /** Reads what stands between a pair of braces. */
 export function readDirective(inside: string): Directive {
   const text = inside.trim();
@@ -65,9 +71,7 @@ export function readDirective(inside: string): Directive {
     const section = edge[2] ?? '';
     return edge[1] === 'start' ? { kind: 'start', section, label: labelIn(value) } : { kind: 'end', section };
   }
-  return (
-    fieldDirective({ name, value }) ?? (HIDDEN.test(name) ? { kind: 'hidden' } : { kind: 'comment', text })
-  );
+  return fieldDirective({ name, value }) ?? (HIDDEN.test(name) ? { kind: 'hidden' } : unknownDirective(text));
 }
 
 export const directivesIn = (line: string) =>

@@ -60,3 +60,8 @@ test('a chorus that is recalled thousands of times cannot make the chart endless
   expect(lines.length).toBeLessThan(250_000);
   expect(lineText(lines.at(-1))).toBe('Chorus');
 });
+
+test('credits above the song are small print, and comments are not', () => {
+  const { lines } = readChart('{music:Old air}\n{c: Softly}\nRow\n{feel: lazy}');
+  expect(lines.filter(({ isSmallPrint }) => isSmallPrint).map(lineText)).toEqual(['music: Old air']);
+});

@@ -42,6 +42,8 @@ function showLine(line: WrittenLine, reading: ChordReading, value: Transposition
       return line;
     case 'comment':
       return { kind: 'comment', inChorus, spans: commentSpans(line.text, reading) };
+    case 'smallPrint':
+      return { kind: 'comment', inChorus, spans: commentSpans(line.text, reading), isSmallPrint: true };
     case 'grid':
       return { kind: 'grid', inChorus, spans: gridSpans(line.text, reading) };
     case 'keyChange': {

@@ -34,10 +34,18 @@ export interface LyricLine {
   segments: Segment[];
 }
 
+interface SpanLine {
+  kind: 'comment' | 'grid';
+  inChorus: boolean;
+  spans: Span[];
+  /** A credit above the song, such as "music: …". Drawn large, it would push the first words off the screen. */
+  isSmallPrint?: boolean;
+}
+
 export type ChartLine =
   | LyricLine
   | { kind: 'heading' | 'tab'; inChorus: boolean; text: string }
-  | { kind: 'comment' | 'grid'; inChorus: boolean; spans: Span[] }
+  | SpanLine
   | { kind: 'blank'; inChorus: boolean };
 
 export interface Chart {
@@ -53,7 +61,11 @@ export interface Chart {
 /** A line before its chords are read: `above` holds each bracket as it was typed. */
 export type WrittenLine =
   | LyricLine
-  | { kind: 'heading' | 'tab' | 'comment' | 'grid' | 'keyChange'; inChorus: boolean; text: string }
+  | {
+      kind: 'heading' | 'tab' | 'comment' | 'smallPrint' | 'grid' | 'keyChange';
+      inChorus: boolean;
+      text: string;
+    }
   | { kind: 'blank'; inChorus: boolean };
 
 export interface WrittenChart {

@@ -42,3 +42,7 @@ test('a line runs the way of its first letter, whatever its chords', () => {
 test('a line of chords alone has no row of words', () => {
   expect(group('[G] [C]').hasText).toBe(false);
 });
+
+test('a paragraph without chords is a single unit', () => {
+  expect(units('Good evening, and thank you for coming.')).toHaveLength(1);
+});

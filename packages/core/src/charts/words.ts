@@ -77,6 +77,10 @@ function withSpaceAfter(word: ChartWord, direction: Direction): ChartWord[] {
 export function groupWords({ segments }: LyricLine, sureColumns = 0): GroupedLine {
   const lineWords = wordsOf(segments);
   const direction = directionOf(lineWords);
+  // With nothing above it, a line or a whole paragraph is one text that wraps by itself.
+  if (segments.length === 1 && segments[0]?.above === null)
+    return { direction, hasText: true, words: [{ direction, segments }] };
+
   const isMixed = RIGHT_TO_LEFT.test(lineWords);
   const words: ChartWord[] = [];
   let columns = 0;

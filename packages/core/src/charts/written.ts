@@ -31,9 +31,13 @@ export function writtenCapo({ header }: WrittenChart): number | null {
   return fret >= LIMITS.capo.min && fret <= LIMITS.capo.max ? fret : null;
 }
 
+/** Enough to tell a key by, however long the chart. */
+const LINES_TO_JUDGE = 200;
+
 export function keyFromChords(chart: WrittenChart): string | null {
   const notation = notationOf(chart);
   const chords = chart.lines
+    .slice(0, LINES_TO_JUDGE)
     .flatMap(chordTexts)
     .filter(isNotCue)
     .flatMap((text) => readTokens(text, notation).filter(isChord));

@@ -11,20 +11,22 @@ function drawContent(line: Exclude<ChartLine, LyricLine>, styles: ChartStyles) {
     // Gesture Handler's scroll view, so that sliding a wide tab is not also a swipe to the next song.
     return (
       <ScrollView horizontal alwaysBounceHorizontal={false}>
-        <Text style={styles.tab}>{line.text}</Text>
+        <Text allowFontScaling={false} style={styles.tab}>
+          {line.text}
+        </Text>
       </ScrollView>
     );
   }
   const style = [styles[line.kind], directionOf(lineText(line)) === 'rtl' && styles.rightToLeft];
   if ('text' in line) {
     return (
-      <Text role="heading" style={style}>
+      <Text role="heading" allowFontScaling={false} style={style}>
         {line.text}
       </Text>
     );
   }
   return (
-    <Text style={style}>
+    <Text allowFontScaling={false} style={[style, line.isSmallPrint && styles.smallPrint]}>
       {line.spans.map(({ text, isChord }, index) => (
         <Text key={index} style={isChord && styles.inlineChord}>
           {text}

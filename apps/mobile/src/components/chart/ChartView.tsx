@@ -26,12 +26,12 @@ export const ChartView = memo(function ChartView({ chart, fontSize, width, lineL
     width ?? Math.min(screen.width, READING_WIDTH),
     fontSize * screen.fontScale,
   );
-  const styles = useChartStyles(fontSize);
+  const styles = useChartStyles(fontSize, screen.fontScale);
   const lines = chart.lines.slice(0, lineLimit);
 
   const drawPlainly = () =>
     lines.map((line, index) => (
-      <Text key={index} style={styles.words}>
+      <Text key={index} allowFontScaling={false} style={styles.words}>
         {plainText(line) || ' '}
       </Text>
     ));

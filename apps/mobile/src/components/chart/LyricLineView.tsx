@@ -2,7 +2,6 @@ import { groupWords, lineText, type Direction, type LyricLine, type Segment } fr
 import { I18nManager, Text, View, type ViewProps } from 'react-native';
 import type { ChartStyles } from './useChartStyles';
 
-// A phone may leave an ordinary trailing space out of a text's width, but never this one.
 const HARD_SPACE = '\u00a0';
 const CHORD_GAP = HARD_SPACE.repeat(2);
 const LONGEST_NAME = 14;
@@ -34,9 +33,12 @@ export function LyricLineView({ line, sureColumns, styles, style, ...view }: Lyr
   function drawSegment({ above, isCue, text }: Segment, runs: Direction, key: number) {
     const mark = runs === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
     const name = mark && !isCue ? keptLeftToRight(above ?? '') : above;
+    // An ordinary space would hang outside right-aligned text, and part no words.
+    const sung = mark ? text.replace(/ $/, HARD_SPACE) : text;
     return (
       <Text
         key={key}
+        allowFontScaling={false}
         style={[styles.words, above !== null && styles.underChord, runs === 'rtl' && styles.rightToLeft]}
       >
         {above !== null && (
@@ -44,7 +46,7 @@ export function LyricLineView({ line, sureColumns, styles, style, ...view }: Lyr
             {`${mark}${name}${CHORD_GAP}${hasText ? '\n' : ''}`}
           </Text>
         )}
-        {hasText && mark + text.replace(/ $|^$/, HARD_SPACE)}
+        {hasText && mark + (sung || HARD_SPACE)}
       </Text>
     );
   }

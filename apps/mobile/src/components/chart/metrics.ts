@@ -1,4 +1,4 @@
-/** The height of a row of words or of chords. React Native multiplies it by the system's text size. */
+/** The height of a row of words or of chords. */
 export const chartLineHeight = (fontSize: number) => fontSize * 1.25;
 
 /** The widest page margins and a chorus's indent together. */

@@ -1,4 +1,4 @@
-import { GAPS, type Palette } from '@downstage/core/design';
+import { GAPS, PHONE_TEXT, type Palette } from '@downstage/core/design';
 import { useMemo } from 'react';
 import { I18nManager, Platform, StyleSheet } from 'react-native';
 import { usePalette } from '../../theme';
@@ -6,7 +6,7 @@ import { chartLineHeight } from './metrics';
 
 const MONOSPACED = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
-function chartStyles(palette: Palette, fontSize: number) {
+function chartStyles(palette: Palette, fontSize: number, smallPrintSize: number) {
   const sized = (scale: number) => ({
     fontSize: fontSize * scale,
     lineHeight: chartLineHeight(fontSize * scale),
@@ -26,6 +26,7 @@ function chartStyles(palette: Palette, fontSize: number) {
     cue: { fontSize: fontSize * 0.8, fontStyle: 'italic', color: palette.amberText },
     heading: { ...sized(0.72), fontWeight: '700', letterSpacing: 0.6, color: palette.secondText },
     comment: { ...sized(0.8), fontStyle: 'italic', color: palette.secondText },
+    smallPrint: sized(Math.min(smallPrintSize / fontSize, 0.8)),
     inlineChord: { fontStyle: 'normal', fontWeight: '700', color: palette.greenText },
     grid: { ...sized(0.8), fontFamily: MONOSPACED, color: palette.text },
     tab: { ...sized(0.65), fontFamily: MONOSPACED, color: palette.text },
@@ -34,7 +35,14 @@ function chartStyles(palette: Palette, fontSize: number) {
 
 export type ChartStyles = ReturnType<typeof chartStyles>;
 
-export function useChartStyles(fontSize: number): ChartStyles {
+/**
+ * The system's text size is applied here, and every text turns `allowFontScaling` off. Android scales
+ * larger sizes less, which would crowd the rows and put auto-scroll's line height out.
+ */
+export function useChartStyles(fontSize: number, fontScale: number): ChartStyles {
   const palette = usePalette();
-  return useMemo(() => chartStyles(palette, fontSize), [palette, fontSize]);
+  return useMemo(
+    () => chartStyles(palette, fontSize * fontScale, PHONE_TEXT.body * fontScale),
+    [palette, fontSize, fontScale],
+  );
 }
