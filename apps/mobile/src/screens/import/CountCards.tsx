@@ -42,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: GAPS.small },
   card: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: '22%',
     alignItems: 'center',
     paddingHorizontal: GAPS.tight,
     paddingVertical: GAPS.medium,
