@@ -62,3 +62,27 @@ test('a drop that cannot be saved goes back, and says so', async ({ phone }) => 
   await expect(app.page.getByRole('alert')).toContainText('Couldn’t save');
   await app.expectOrder('A', 'B', 'C');
 });
+
+test('a song is sent to the end of another set without a drag', async ({ phone }) => {
+  const app = await open(phone, ['A', 'B', { break: null }, 'C', 'D']);
+  await app.openRow('A');
+  await app.submit('Move to Set 2');
+  await app.expectOrder('B', 'Break', 'C', 'D', 'A');
+  await app.openRow('D');
+  await app.submit('Move to Set 1');
+  await app.expectOrder('B', 'D', 'Break', 'C', 'A');
+});
+
+test('a break is relabelled, timed and removed', async ({ phone }) => {
+  const app = await open(phone, ['A', { break: null }, 'B']);
+  await app.openRow('Break');
+  await app.submit('Save', {
+    Label: 'Raffle',
+    'Break length in minutes': '12',
+    'Next set’s length in minutes': '4',
+  });
+  await expect(app.row('Raffle')).toHaveText('Raffle12:00at 0:03:00');
+  await expect(app.shown('set-miss')).toHaveText(['1:00 to fill']);
+  await app.button('Remove Raffle').click();
+  await app.expectOrder('A', 'B');
+});

@@ -26,7 +26,7 @@ export interface PlannedSetlist {
 const useSongs = () => useLibrary(({ songs }) => songs);
 const useSetlists = () => useLibrary(({ setlists }) => setlists);
 
-export const useToday = () => localDay(useClient().library.now());
+const useToday = () => localDay(useClient().library.now());
 
 /** Upcoming, undated and past setlists. */
 export function useAgenda() {

@@ -122,3 +122,13 @@ export const breakPlaces = ({ entries }: ShowPlan) =>
   entries.flatMap((entry, index) =>
     entry.type === 'song' && entries[index + 1]?.type !== 'break' ? entry : [],
   );
+
+/** For each other set, the row that a song must be moved to in order to close it. */
+export function movesToOtherSets({ entries, sets }: ShowPlan, { setNumber }: PlannedSong) {
+  return sets
+    .filter(({ number }) => number !== setNumber)
+    .map(({ number, songs }) => {
+      const closer = entries.findIndex((entry) => entry === songs.at(-1));
+      return { setNumber: number, toIndex: number < setNumber ? closer + 1 : closer };
+    });
+}

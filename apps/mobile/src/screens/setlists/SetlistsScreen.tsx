@@ -24,7 +24,7 @@ export function SetlistsScreen() {
         <IconButton icon={Plus} label="New setlist" kind="solid" onPress={create} />
       </TabHeader>
       <Agenda
-        emptyAction={<Button label="Create setlist" icon={Plus} onPress={create} />}
+        emptyAction={<Button kind="solid" label="Create setlist" icon={Plus} onPress={create} />}
         renderRow={(setlist, isPast) => (
           <SetlistRow setlistId={setlist.id} isPast={isPast} onPress={() => openEditor(setlist.id)}>
             {isPast && (

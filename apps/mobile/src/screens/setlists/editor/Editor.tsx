@@ -119,6 +119,7 @@ export function Editor({ planned }: { planned: PlannedSetlist }) {
           planned={planned}
           subject={sheet.subject}
           onOpen={sheet.open}
+          onMove={move}
         />
       )}
     </Page>

@@ -19,9 +19,10 @@ interface EditorSheetProps extends SheetControl {
   planned: PlannedSetlist;
   subject: EditorSubject;
   onOpen: (subject: EditorSubject) => void;
+  onMove: (itemId: string, toIndex: number) => void;
 }
 
-export function EditorSheet({ planned, subject, onOpen, ...control }: EditorSheetProps) {
+export function EditorSheet({ planned, subject, onOpen, onMove, ...control }: EditorSheetProps) {
   switch (subject.type) {
     case 'details':
       return <DetailsSheet {...control} setlist={planned.setlist} />;
@@ -43,6 +44,7 @@ export function EditorSheet({ planned, subject, onOpen, ...control }: EditorShee
           {...control}
           planned={planned}
           opened={subject}
+          onMove={onMove}
           onInsertBreak={() => onOpen({ type: 'newBreak', afterItemId: subject.item.id })}
         />
       );

@@ -1,12 +1,12 @@
 import { useChangesFromOriginal, type PlannedSetlist } from '@downstage/client/setlists';
 import { gigLabel } from '@downstage/core/setlists';
-import { dotted } from '@downstage/core/text';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Clock from 'lucide-react-native/icons/clock';
+import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import Minus from 'lucide-react-native/icons/minus';
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
-import { Group, Label, Row, Sheet } from '../../../components/ui';
+import { Group, Row, Sheet } from '../../../components/ui';
 import type { SheetControl } from '../useSheet';
 
 const ICONS = { Added: Plus, Dropped: Minus, Moved: ArrowUpDown, 'In another key': Music };
@@ -17,10 +17,8 @@ export function ChangesSheet({ planned, ...control }: SheetControl & { planned: 
   const { summary, original, timeDifference, times, groups } = changes;
   return (
     <Sheet {...control} title="Changes from the original">
-      <Label variant="hint" tone="second">
-        {dotted(`${summary} from “${original.name}”`, gigLabel(original))}
-      </Label>
       <Group>
+        <Row icon={GitCompare} title={`${summary} from “${original.name}”`} hint={gigLabel(original)} />
         <Row icon={Clock} title={timeDifference} hint={times} />
       </Group>
       {groups.map(({ heading, songs }) => (

@@ -2,7 +2,8 @@ import { useSong } from '@downstage/client/library';
 import { useItemKey, useNoteForm, type PlannedSetlist } from '@downstage/client/setlists';
 import { TOUCH_TARGET } from '@downstage/core/design';
 import type { Song, SongItem } from '@downstage/core/records';
-import { breakPlaces, type PlannedSong } from '@downstage/core/setlists';
+import { breakPlaces, movesToOtherSets, setName, type PlannedSong } from '@downstage/core/setlists';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Coffee from 'lucide-react-native/icons/coffee';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Play from 'lucide-react-native/icons/play';
@@ -33,6 +34,7 @@ interface SongItemSheetProps extends SheetControl {
   planned: PlannedSetlist;
   opened: PlannedSong;
   onInsertBreak: () => void;
+  onMove: (itemId: string, toIndex: number) => void;
 }
 
 /** Key and capo are saved as they change, and the note before the sheet leads anywhere else. */
@@ -40,6 +42,7 @@ export function SongItemSheet({
   planned: { setlist, plan },
   opened,
   onInsertBreak,
+  onMove,
   visible,
   onClose,
 }: SongItemSheetProps) {
@@ -77,6 +80,14 @@ export function SongItemSheet({
         {breakPlaces(plan).includes(current) && (
           <Row icon={Coffee} title="Insert break after" onPress={leaveFor(onInsertBreak)} />
         )}
+        {movesToOtherSets(plan, current).map(({ setNumber, toIndex }) => (
+          <Row
+            key={setNumber}
+            icon={ArrowUpDown}
+            title={`Move to ${setName(setNumber)}`}
+            onPress={leaveFor(() => onMove(item.id, toIndex))}
+          />
+        ))}
         <Row
           icon={FileMusic}
           title="Open song"
