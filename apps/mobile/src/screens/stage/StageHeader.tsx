@@ -13,6 +13,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { themedStyles } from '../../theme';
 import { FlashPill } from './FlashPill';
 import { useStage, useStageState } from './StageContext';
+import { useStageLayout } from './useStageLayout';
 
 /** Beyond this, the system's text size would take the song's room. The words themselves follow it fully. */
 const MOST_FONT_SCALE = 1.4;
@@ -44,13 +45,14 @@ export const StageHeader = memo(function StageHeader() {
   const styles = useStyles();
   const page = useStageState(shownPage);
   const details = useStageState(detailsOf);
+  const { isTablet } = useStageLayout();
   const key = pageKey(page);
   const title = page.type === 'break' ? 'Break' : pageTitle(page);
   useAnnouncement(title);
   return (
     <View testID="stage-header" style={styles.header}>
       <Label
-        variant="lead"
+        variant={isTablet ? 'hero' : 'lead'}
         role="heading"
         numberOfLines={1}
         maxFontSizeMultiplier={MOST_FONT_SCALE}
@@ -60,14 +62,14 @@ export const StageHeader = memo(function StageHeader() {
       </Label>
       {!!(key || details) && (
         <Label
-          variant="label"
+          variant={isTablet ? 'strong' : 'label'}
           tone="second"
           figures
           numberOfLines={2}
           maxFontSizeMultiplier={MOST_FONT_SCALE}
           style={styles.centred}
         >
-          <Label variant="strong" tone="green" maxFontSizeMultiplier={MOST_FONT_SCALE}>
+          <Label variant={isTablet ? 'lead' : 'strong'} tone="green" maxFontSizeMultiplier={MOST_FONT_SCALE}>
             {key}
           </Label>
           {key && details ? ` · ${details}` : details}

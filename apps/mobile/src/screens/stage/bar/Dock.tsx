@@ -1,7 +1,7 @@
-import { CORNERS, GAPS } from '@downstage/core/design';
+import { GAPS } from '@downstage/core/design';
 import { shownPage } from '@downstage/core/stage';
 import { useDeferredValue, type RefObject } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH, themedStyles } from '../../../theme';
 import type { ChartReader } from '../reading/useChartReading';
@@ -28,11 +28,7 @@ export function Dock({ reader, ...actions }: DockProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      style={[
-        isSideways ? [styles.beside, { width: dockWidth }] : styles.below,
-        showsBar && styles.raised,
-        { paddingBottom: bottom },
-      ]}
+      style={[isSideways ? [styles.beside, { width: dockWidth }] : styles.below, { paddingBottom: bottom }]}
     >
       {/* Hidden, not unmounted, so that an MP3 plays on. */}
       <ScrollView
@@ -49,9 +45,8 @@ export function Dock({ reader, ...actions }: DockProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  below: { maxHeight: '55%', borderTopLeftRadius: CORNERS.sheet, borderTopRightRadius: CORNERS.sheet },
-  beside: { justifyContent: 'flex-end' },
-  raised: { backgroundColor: palette.card },
+  below: { maxHeight: '55%', borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+  beside: { borderStartWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
   hidden: { display: 'none' },
   bar: {
     flexGrow: 1,

@@ -14,12 +14,14 @@ import { TurnButtons } from './TurnButtons';
 function StageTransposing({ page }: { page: SongPage }) {
   const stage = useStage();
   return (
-    <TransposeControl
-      {...useTransposing(page.song, page.listed?.item)}
-      caption={transposeScope(page)}
-      onChange={(change) => stage.transpose(page, change)}
-      onNameKey={(key) => stage.nameKey(page, key)}
-    />
+    <View style={styles.half}>
+      <TransposeControl
+        {...useTransposing(page.song, page.listed?.item)}
+        caption={transposeScope(page)}
+        onChange={(change) => stage.transpose(page, change)}
+        onNameKey={(key) => stage.nameKey(page, key)}
+      />
+    </View>
   );
 }
 
@@ -54,13 +56,15 @@ export const SongControls = memo(function SongControls({ page, reader }: SongCon
       {showsPdf ? (
         <TurnButtons />
       ) : (
-        <View>
+        <View style={styles.halves}>
           {/* A picker left open must not go on to change the next song. */}
           <StageTransposing key={page.id} page={page} />
-          <ScrollControls
-            song={song}
-            onEndWithMusic={() => stage.endWithMusic(reader.current?.linesToScroll() ?? 0)}
-          />
+          <View style={styles.half}>
+            <ScrollControls
+              song={song}
+              onEndWithMusic={() => stage.endWithMusic(reader.current?.linesToScroll() ?? 0)}
+            />
+          </View>
         </View>
       )}
     </View>
@@ -69,6 +73,9 @@ export const SongControls = memo(function SongControls({ page, reader }: SongCon
 
 const styles = StyleSheet.create({
   rows: { gap: GAPS.tight },
+  // Side by side on a tablet.
+  halves: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.section },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
   choices: { flexDirection: 'row', gap: GAPS.small },
   choice: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { Chart } from '@downstage/core/charts';
 import { showsLastWords, turnScreen, type Arrival, type Direction } from '@downstage/core/stage';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useGrowingChart } from '../../../components/chart/useGrowingChart';
 import { createChartMeasure } from './measure';
@@ -9,6 +9,8 @@ import { useScroller } from './useScroller';
 
 /** A song is drawn whole. Anything longer, such as a talk, is drawn as its lines come near. */
 const LONGEST_DRAWN_WHOLE = 120;
+/** Paging back into a long chart needs all of it, drawn in runs between which the pedal is still heard. */
+const RUN_TOWARD_END = 200;
 
 /** What the pedal and the bar can ask of the chart on screen. */
 export interface ChartReader {
@@ -24,8 +26,11 @@ export function useChartReading(chart: Chart, lineHeight: number, arrival: Arriv
   const [measure] = useState(createChartMeasure);
   const [placeKeeper] = useState(() => createPlaceKeeper(measure, scroller.jumpTo));
   const growing = useGrowingChart();
+  const [runLines, setRunLines] = useState(0);
+  const visit = useRef({ isShown: false, seeksEnd: false }).current;
   const lineCount = chart.lines.length;
-  const lineLimit = lineCount <= LONGEST_DRAWN_WHOLE ? lineCount : Math.min(lineCount, growing.lineLimit);
+  const lineLimit =
+    lineCount <= LONGEST_DRAWN_WHOLE ? lineCount : Math.min(lineCount, growing.lineLimit + runLines);
   const isWhole = lineLimit === lineCount;
 
   const layout = () => ({
@@ -38,6 +43,7 @@ export function useChartReading(chart: Chart, lineHeight: number, arrival: Arriv
 
   const reader: ChartReader = {
     turn(direction) {
+      if (visit.seeksEnd) return direction === -1;
       const offset = turnScreen(scroller.restingOffset(), direction, layout());
       if (offset !== null) scroller.glideTo(offset);
       return offset !== null;
@@ -49,18 +55,21 @@ export function useChartReading(chart: Chart, lineHeight: number, arrival: Arriv
     },
   };
 
-  function arrive(at: Arrival) {
+  function arrive(at: Arrival | null) {
+    visit.isShown = at !== null;
+    visit.seeksEnd = at === 'end';
     const offset = scroller.restingOffset();
-    if (at === 'end' && isWhole) scroller.jumpTo(measure.end());
-    else if (offset > 0 && (at === 'start' || (at === 'unfinished' && showsLastWords(offset, layout())))) {
+    if (offset > 0 && (at === 'start' || (at === 'unfinished' && showsLastWords(offset, layout())))) {
       scroller.jumpTo(0);
     }
   }
 
-  const wasShown = useRef(false);
   useLayoutEffect(() => {
-    if (arrival && !wasShown.current) arrive(arrival);
-    wasShown.current = arrival !== null;
+    if (visit.isShown !== (arrival !== null)) arrive(arrival);
+    if (!visit.seeksEnd) return;
+    scroller.jumpTo(measure.end());
+    if (isWhole) visit.seeksEnd = false;
+    else startTransition(() => setRunLines(runLines + RUN_TOWARD_END));
   });
 
   const noteLayout = useCallback(() => {
