@@ -1,2 +1,2 @@
-export { startMemoryApi, startPostgresApi, startScratchApi, type RunningApi } from './startApi';
+export { startMemoryApi, startPostgresApi, startScratchApi } from './startApi';
 export { ensureTestLogin, TEST_LOGIN } from './testLogin';

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir, userInfo } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { connectionTo } from '../../apps/server/src/db/connect';
 import { blame } from '../../apps/server/src/settings';
 
 /** Over its socket a stock PostgreSQL knows the system's user, where TCP would ask for a password. */
@@ -13,15 +14,14 @@ const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 export function postgresServerUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const socketFolder = SOCKET_FOLDERS.find((folder) => existsSync(join(folder, '.s.PGSQL.5432')));
-  const user = encodeURIComponent(userInfo().username);
-  return `postgresql://${user}@localhost/postgres${socketFolder ? `?host=${socketFolder}` : ''}`;
+  return `postgresql://localhost/postgres${socketFolder ? `?host=${socketFolder}` : ''}`;
 }
 
 const urlOf = (database: string) =>
   postgresServerUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, (_whole, server: string) => `${server}/${database}`);
 
 export async function connect(connectionString: string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client(connectionTo(connectionString));
   await client
     .connect()
     .catch(blame('Cannot reach PostgreSQL: start it, or set DATABASE_URL to its address'));

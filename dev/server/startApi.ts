@@ -14,12 +14,12 @@ const LOCAL_ORIGINS = [/^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/];
 /** For a test run, whose accounts all come from one address. */
 const UNLIMITED_SIGN_UPS: Partial<ServerLimits> = { signUpsPerAddress: Number.MAX_SAFE_INTEGER };
 
-export interface ApiOptions extends AppOptions {
+interface ApiOptions extends AppOptions {
   /** Any free port by default. */
   port?: number;
 }
 
-export interface RunningApi {
+interface RunningApi {
   url: string;
   close: () => Promise<void>;
 }

@@ -13,7 +13,7 @@ const switchesSchema = z.strictObject({
   refusing: z.boolean(),
 });
 
-export type Switches = z.infer<typeof switchesSchema>;
+type Switches = z.infer<typeof switchesSchema>;
 
 /** Makes the app misbehave on demand: change the object, or post changes to /dev/switches. */
 export function addSwitches(app: FastifyInstance): Switches {

@@ -1,9 +1,9 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startMemoryApi } from '../../dev/server';
-import { aSong } from './support/api';
+import { aSong, caller } from './support/api';
 import { serverForTests } from './support/backends';
 
 const INDEX = '<!doctype html><meta nonce="CSP_NONCE"><link nonce="CSP_NONCE">';
@@ -56,6 +56,15 @@ test('what is not a page gets 404, uncached, and not the site', async () => {
     body: { message: 'There is nothing at this address.' },
   };
   for (const answer of answers) expect(answer).toMatchObject(notFound);
+});
+
+test('a site that was never built says so', async () => {
+  const { url, close } = await startMemoryApi({ websiteDir: join(websiteDir, 'absent'), log: undefined });
+  onTestFinished(close);
+  expect(await caller(url).send('GET', '/')).toMatchObject({
+    status: 503,
+    body: { message: expect.stringContaining('npm run build') },
+  });
 });
 
 test('the policy allows nothing inline or from elsewhere, and works on plain http', async () => {

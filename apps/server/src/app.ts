@@ -29,6 +29,14 @@ export interface AppOptions {
   now?: () => number;
 }
 
+/** Many clients send the JSON Content-Type with every call, also one without a body, such as signing out. */
+function allowEmptyJson(app: FastifyInstance) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
+
 /** The whole API on the given stores, not yet listening. */
 export function createApp(stores: Stores, options: AppOptions = {}): FastifyInstance {
   const { websiteDir, corsOrigins = [], trustedProxies = [], limits, log, now = Date.now } = options;
@@ -42,6 +50,7 @@ export function createApp(stores: Stores, options: AppOptions = {}): FastifyInst
     requestTimeout: LONGEST_REQUEST_MS,
     frameworkErrors: answerError,
   });
+  allowEmptyJson(app);
   app.setValidatorCompiler(validatorCompiler);
   // Answer schemas only type and document: a rule tightened later must not make a stored record unreadable.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));

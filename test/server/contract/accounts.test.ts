@@ -69,7 +69,7 @@ onBothBackends('accounts', {}, (server) => {
   test('signing out ends that token and no other', async () => {
     const phone = await server.newAccount();
     const tablet = await secondDevice(phone);
-    expect(await phone.send('POST', '/auth/logout')).toMatchObject({ status: 204 });
+    expect(await phone.json('POST', '/auth/logout')).toMatchObject({ status: 204 });
     expect([await phone.isSignedIn(), await tablet.isSignedIn()]).toEqual([false, true]);
   });
 

@@ -109,7 +109,7 @@ onBothBackends('bad input', {}, (server) => {
 
   test.each([
     ['application/json', '{"songs": [', 400, 'not valid JSON'],
-    ['application/json', '', 400, 'not valid JSON'],
+    ['application/json', '', 400, '(body)'],
     ['application/x-www-form-urlencoded', 'songs=1', 415, 'Content-Type'],
   ])('a body of %s holding “%s” is refused', async (type, body, status, words) => {
     const answer = await me.send('POST', '/sync', { headers: { 'content-type': type }, body });

@@ -11,12 +11,9 @@ export class HttpError extends Error {
   }
 }
 
-const NOT_JSON = 'The request is not valid JSON.';
-
 const FRAMEWORK_MESSAGES: Record<string, string> = {
   FST_ERR_CTP_BODY_TOO_LARGE: 'The request is too large.',
-  FST_ERR_CTP_EMPTY_JSON_BODY: NOT_JSON,
-  FST_ERR_CTP_INVALID_JSON_BODY: NOT_JSON,
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON.',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'The request has a Content-Type that this route does not take.',
 };
 

@@ -13,7 +13,9 @@ const asksForPage = ({ method, url, headers }: FastifyRequest) =>
   (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html') && !NEVER_A_PAGE.test(url);
 
 async function sendPage(websiteDir: string, reply: FastifyReply) {
-  const page = await readFile(join(websiteDir, 'index.html'), 'utf8');
+  const page = await readFile(join(websiteDir, 'index.html'), 'utf8').catch(() => {
+    throw new HttpError(503, 'The website has not been built. Run npm run build.');
+  });
   return reply
     .type('text/html; charset=utf-8')
     .send(page.replaceAll(NONCE_PLACEHOLDER, styleNonceOf(reply.raw)));
