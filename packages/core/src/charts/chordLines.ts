@@ -29,8 +29,9 @@ export function readChordLine(typed: string): ChordLine | null {
   if (line.length > LONGEST_LINE) return null;
   const labelled = LABEL.exec(line);
   const label = labelled && isSectionName((labelled[1] ?? labelled[2] ?? '').trim()) ? labelled[0] : '';
+  if (!OPENS_LIKE_CHORDS.test(line.slice(label.length))) return null;
   const text = expandTabs(line.slice(label.length));
-  const chords = OPENS_LIKE_CHORDS.test(text) ? readWordless(text)?.filter(isChord) : undefined;
+  const chords = readWordless(text)?.filter(isChord);
   if (!chords || (chords.length === 0 && !/N\.C/.test(text))) return null;
 
   const isSpread = label !== '' || /\S {2,}\S|\|/.test(text);

@@ -47,9 +47,7 @@ function bareChordsStart(tokens: Token[]): number {
 }
 
 function proseSpans(text: string, reading: ChordReading): Span[] {
-  // Most comments end in a word, and then the rest need not be read.
-  const endsInWord = readTokens(text.slice(text.lastIndexOf(' ') + 1), reading.notation).some(isWord);
-  const tokens = endsInWord ? [] : readTokens(text, reading.notation);
+  const tokens = readTokens(text, reading.notation);
   const run = tokens.slice(bareChordsStart(tokens));
   const runLength = run.reduce((length, token) => length + token.text.length, 0);
   return [
@@ -67,6 +65,9 @@ function bracketSpan(typed: string, reading: ChordReading): Span {
 }
 
 export function commentSpans(comment: string, reading: ChordReading): Span[] {
+  // Most comments have no bracket and end in a word, and then the rest need not be read.
+  const ending = readTokens(comment.slice(comment.lastIndexOf(' ') + 1), reading.notation);
+  if (!comment.includes('[') && ending.some(isWord)) return [{ text: comment, isChord: false }];
   return splitEnclosed(comment, '[', ']')
     .flatMap((part, index) => (index % 2 === 0 ? proseSpans(part, reading) : bracketSpan(part, reading)))
     .filter(({ text }) => text !== '')

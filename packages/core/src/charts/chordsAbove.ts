@@ -5,7 +5,7 @@ import { isRemark, splitLines } from './source';
 
 interface PlainLine {
   text: string;
-  /** "fixed" takes no chords: a blank, a heading, a directive, or a line of a marked tab or grid. */
+  /** "fixed" takes no chords: a blank, a heading, or a line that is ChordPro already. */
   role: 'words' | 'tab' | 'fixed';
   chords: ChordLine | null;
 }
@@ -21,10 +21,11 @@ function classify(text: string): PlainLine[] {
       if (directive.kind === 'end') isInBlock = false;
     }
     const trimmed = line.trim();
-    if (isInBlock || trimmed === '' || trimmed.startsWith('{') || isRemark(line) || readHeading(trimmed))
+    const isChordPro = isInBlock || trimmed.startsWith('{') || isRemark(line) || INLINE_CHORD.test(line);
+    if (isChordPro || trimmed === '' || readHeading(trimmed))
       return { text: line, role: 'fixed', chords: null };
     if (TAB_STRING.test(line) && line.includes('--')) return { text: line, role: 'tab', chords: null };
-    return { text: line, role: INLINE_CHORD.test(line) ? 'fixed' : 'words', chords: readChordLine(line) };
+    return { text: line, role: 'words', chords: readChordLine(line) };
   });
 }
 

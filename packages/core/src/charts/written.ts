@@ -15,7 +15,10 @@ function chordTexts(line: WrittenLine): string[] {
 
 /** Sung lines decide. Only a chart with no chords in those is judged by its grids and comments. */
 export function notationOf({ brackets, lines }: WrittenChart): Notation {
-  const texts = brackets.size > 0 ? [...brackets.keys()] : lines.flatMap(chordTexts);
+  const texts =
+    brackets.size > 0
+      ? [...brackets.keys()]
+      : lines.filter(({ kind }) => kind === 'grid' || kind === 'comment').flatMap(chordTexts);
   return detectNotation(texts.filter(isNotCue));
 }
 
