@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, fileOf, SAMPLE_PDF, test } from '../support';
 import { SetlistPages } from './SetlistPages';
 
@@ -46,4 +47,13 @@ test('Song Detail turns pages with its own buttons', async ({ phone }) => {
   await expect(phone.button('Next page')).toBeDisabled();
   await phone.tap('Previous page');
   await expect(phone.page.getByText('Page 2 of 3')).toBeVisible();
+});
+
+test('a page scanned as JPEG 2000 is not drawn blank', async ({ phone }) => {
+  const scan = await readFile(new URL('../support/blackScan.pdf', import.meta.url));
+  await performSheetThenSong(phone, fileOf('scan.pdf', scan));
+  const pixel = await pdfPage(phone, 1).evaluate((canvas) => [
+    ...canvas.getContext('2d').getImageData(50, 50, 1, 1).data,
+  ]);
+  expect(pixel).toEqual([0, 0, 0, 255]);
 });

@@ -1,7 +1,19 @@
 import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
+import jbig2Url from 'pdfjs-dist/wasm/jbig2.wasm?url';
+import jpeg2000Url from 'pdfjs-dist/wasm/openjpeg.wasm?url';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
+
+const DECODERS = { 'jbig2.wasm': jbig2Url, 'openjpeg.wasm': jpeg2000Url };
+
+const fetchBytes = async (url: string, signal?: AbortSignal) =>
+  new Uint8Array(await (await fetch(url, { signal })).arrayBuffer());
+
+/** Without these decoders a scanned page is blank. The build renames them, so pdf.js cannot find them itself. */
+class WasmFactory {
+  fetch = ({ filename }: { filename: keyof typeof DECODERS }) => fetchBytes(DECODERS[filename]);
+}
 
 export interface Size {
   width: number;
@@ -16,8 +28,8 @@ export interface PdfDocument {
 
 /** The document stays open until the signal aborts. A damaged file rejects. */
 export async function openPdf(uri: string, signal: AbortSignal): Promise<PdfDocument> {
-  const data = await (await fetch(uri, { signal })).arrayBuffer();
-  const loading = getDocument({ data, isEvalSupported: false });
+  const data = await fetchBytes(uri, signal);
+  const loading = getDocument({ data, WasmFactory, isEvalSupported: false });
   signal.addEventListener('abort', () => void loading.destroy());
   const pdf = await loading.promise;
 
