@@ -4,7 +4,7 @@ import { LIMITS, type AttachmentKind, type Song } from '@downstage/core/records'
 import { dotted } from '@downstage/core/text';
 import { useState } from 'react';
 import { useUser } from '../account';
-import { checkFile, useFileStatus, type FileChoices } from '../attachments';
+import { checkFile, useFileStatus, type FileChoices, type FileStatus } from '../attachments';
 import { useClient } from '../context';
 import type { PickedFile } from '../services';
 
@@ -12,7 +12,8 @@ export interface AttachmentDraft {
   /** Null for a song that has not been saved yet. */
   song: Pick<Song, 'audioId' | 'pdfId'> | null;
   changes: FileChoices;
-  onChange: (changes: FileChoices) => void;
+  /** Given the draft as it stands by then: the other kind may change while a large file is fetched. */
+  onChange: (change: (changes: FileChoices) => FileChoices) => void;
 }
 
 const UNREADABLE = 'This file could not be read. Try picking it again.';
@@ -21,7 +22,7 @@ const UNREADABLE = 'This file could not be read. Try picking it again.';
 export function useAttachmentSlot(kind: AttachmentKind, { song, changes, onChange }: AttachmentDraft) {
   const { attachments } = useClient();
   const signedIn = useUser() !== null;
-  const { [kind]: chosen, ...otherChanges } = changes;
+  const chosen = changes[kind];
   const savedId = song?.[ATTACHMENT_FIELD[kind]] ?? null;
   const keptId = chosen === undefined ? savedId : null;
   const status = useFileStatus(keptId);
@@ -42,6 +43,10 @@ export function useAttachmentSlot(kind: AttachmentKind, { song, changes, onChang
     return { title: `Attach ${name}`, hint };
   }
 
+  // Another failure shows in the file's status.
+  const retry = ({ attachment, onDevice }: FileStatus) =>
+    onDevice ? attachments.transferAll() : attachments.open(attachment).catch(() => undefined);
+
   return {
     ...words(),
     hasFile: Boolean(chosen ?? keptId),
@@ -49,17 +54,17 @@ export function useAttachmentSlot(kind: AttachmentKind, { song, changes, onChang
     /** Why the last file was not taken. */
     refusal,
     /** Present while a transfer stands failed. */
-    retry: signedIn && status?.problem ? attachments.transferAll : null,
+    retry: signedIn && status?.problem ? () => retry(status) : null,
 
     async take(file: PickedFile) {
       const problem = await checkFile(file, kind).catch(() => UNREADABLE);
       setRefusal(problem);
-      if (!problem) onChange({ ...changes, [kind]: file });
+      if (!problem) onChange((latest) => ({ ...latest, [kind]: file }));
     },
 
     remove() {
       setRefusal(null);
-      onChange(savedId ? { ...changes, [kind]: null } : otherChanges);
+      onChange(({ [kind]: dropped, ...others }) => (savedId ? { ...others, [kind]: null } : others));
     },
   };
 }

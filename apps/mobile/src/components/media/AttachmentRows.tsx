@@ -30,10 +30,14 @@ function AttachmentRow({ kind, draft }: { kind: AttachmentKind; draft: Attachmen
   const { title, hint, hasFile, progress, refusal, retry, take, remove } = useAttachmentSlot(kind, draft);
   const { pick, browser } = useFileChooser();
   const [choosing, setChoosing] = useState(false);
+  // A file that lives in a cloud folder is still coming after the picker has closed.
+  const [fetching, setFetching] = useState(false);
 
   async function attach(from: 'device' | 'dropbox') {
+    setFetching(true);
     const [file] = await pick({ from, kind, multiple: false });
     if (file) await take(file);
+    setFetching(false);
   }
 
   const verb = hasFile ? 'Replace' : 'Choose';
@@ -55,11 +59,11 @@ function AttachmentRow({ kind, draft }: { kind: AttachmentKind; draft: Attachmen
       <Row
         icon={ICONS[kind]}
         title={title}
-        hint={hint}
+        hint={fetching ? 'Waiting for the file…' : hint}
         hintTone={retry ? 'red' : 'third'}
         onPress={() => setChoosing(true)}
       >
-        {retry && <Button kind="plain" label="Retry" onPress={() => retry()} />}
+        {retry && <Button kind="plain" label="Retry" onPress={retry} />}
       </Row>
       {progress !== null && (
         <View style={styles.progress}>
