@@ -6,6 +6,8 @@ import { inTransaction } from './transaction';
 import { relink, wipe, write } from './writes';
 
 const PRAGMAS = [
+  // A song fills half of a default page, so large pages mean far fewer writes. This must precede WAL.
+  'page_size = 32768',
   'journal_mode = WAL',
   // A save that was reported must outlive a flat battery.
   'synchronous = FULL',

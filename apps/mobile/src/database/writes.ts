@@ -40,9 +40,10 @@ async function writeRecords(sql: SqlDriver, kind: RecordKind, records: Stored<Re
 }
 
 async function writeSongs(sql: SqlDriver, songs: Stored<'songs'>[]): Promise<StoredSummary[]> {
-  const indexed = songs.map(indexStoredSong);
+  // SQLite stores the records on its own thread while this one indexes them.
+  const index = async () => songs.map(indexStoredSong);
+  const [, indexed] = await Promise.all([writeRecords(sql, 'songs', songs), index()]);
   const summaries = indexed.map(({ summary }) => summary);
-  await writeRecords(sql, 'songs', songs);
   await replaceRows(
     sql,
     'song_summaries',
