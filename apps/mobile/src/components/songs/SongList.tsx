@@ -1,5 +1,6 @@
 import type { SongSearch } from '@downstage/client/songs';
 import { GAPS } from '@downstage/core/design';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,11 +20,7 @@ const idOf = (id: string) => id;
 function NoMatches() {
   return (
     <View style={styles.empty}>
-      <StateCard
-        icon={SearchX}
-        title="No songs match"
-        message="Try fewer words, or a line that you remember."
-      />
+      <StateCard icon={SearchX} {...EMPTY_STATES.search} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useChangePasswordForm, useDeleteAccountForm } from '@downstage/client/account';
 import { fieldProps } from '@downstage/client/forms';
+import { HINTS } from '@downstage/core/wording';
 import { Banner, Button, Label } from '../../components/ui';
 import { PasswordField } from './PasswordField';
 
@@ -8,7 +9,7 @@ export function ChangePasswordForm({ onDone }: { onDone: () => void }) {
   const submit = async () => (await form.submit()) && onDone();
   return (
     <>
-      <Label tone="second">Your other devices will be signed out, and keep their songs.</Label>
+      <Label tone="second">{HINTS.changePassword}</Label>
       <PasswordField label="Current password" {...fieldProps(form, 'currentPassword')} />
       <PasswordField
         isNew

@@ -1,6 +1,7 @@
 import { useClient } from '@downstage/client';
 import { askAndSignOut, useStanding, useUser } from '@downstage/client/account';
 import { useLibrary } from '@downstage/client/library';
+import { HINTS } from '@downstage/core/wording';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -39,10 +40,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       ) : (
         <PageScroll>
           {expired ? (
-            <Banner
-              tone="amber"
-              text="You were signed out. Your songs are still here, and will sync once you sign in."
-            />
+            <Banner tone="amber" text={HINTS.signInAgain} />
           ) : (
             <Label tone="second">
               A free account backs up your songs, and keeps them the same on the website and your other

@@ -3,6 +3,7 @@ import { useSongSearch } from '@downstage/client/songs';
 import { GAPS } from '@downstage/core/design';
 import type { SongSort } from '@downstage/core/library';
 import { countOf } from '@downstage/core/text';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
@@ -70,11 +71,7 @@ export function LibraryScreen() {
       <LongSyncNote />
       {count === 0 ? (
         <PageScroll>
-          <StateCard
-            icon={Music}
-            title="No songs yet"
-            message="Type your first song, or bring in your chord charts, a spreadsheet or PDFs."
-          >
+          <StateCard icon={Music} {...EMPTY_STATES.library}>
             <Button kind="solid" icon={Plus} label="Add song" onPress={addSong} />
             <Button
               icon={FolderInput}

@@ -2,6 +2,7 @@ import { useClient } from '@downstage/client';
 import { restoreRecords, useRecentlyDeleted, type DeletedRecord } from '@downstage/client/library';
 import { GAPS } from '@downstage/core/design';
 import { formatMoment } from '@downstage/core/time';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
 import Trash from 'lucide-react-native/icons/trash';
@@ -38,11 +39,7 @@ export function RecentlyDeletedScreen() {
         />
       ) : (
         <PageScroll>
-          <StateCard
-            icon={Trash}
-            title="Nothing deleted"
-            message="Songs and setlists that you delete wait here, in case you want them back."
-          />
+          <StateCard icon={Trash} {...EMPTY_STATES.deleted} />
         </PageScroll>
       )}
     </Page>

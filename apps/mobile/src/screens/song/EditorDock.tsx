@@ -1,6 +1,7 @@
 import type { SongEditor } from '@downstage/client/songs';
 import { EDITOR_TAGS, type EditorTag } from '@downstage/core/charts';
 import { GAPS } from '@downstage/core/design';
+import { HINTS } from '@downstage/core/wording';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
@@ -17,11 +18,7 @@ export function EditorDock({ editor, onInsert }: { editor: SongEditor; onInsert:
         <View style={styles.messages}>
           {!!failure && <Banner text={failure} />}
           {conversion && (
-            <Banner
-              tone="green"
-              icon={WandSparkles}
-              text="These chords sit above the words. Convert them so they can be transposed?"
-            >
+            <Banner tone="green" icon={WandSparkles} text={HINTS.convertPaste}>
               <Button kind="plain" label="Convert" onPress={conversion.apply} />
               <IconButton
                 icon={X}

@@ -1,5 +1,6 @@
 import { GAPS } from '@downstage/core/design';
 import type { Song } from '@downstage/core/records';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,7 @@ export function SongContent({ song, hasLyrics, lineLimit, onEdit }: SongContentP
   const [prefersPdf, setPrefersPdf] = useState(false);
   if (!hasLyrics && !song.pdfId) {
     return (
-      <StateCard icon={FileText} title="No lyrics yet" message="Type or paste the words, or attach a PDF.">
+      <StateCard icon={FileText} {...EMPTY_STATES.lyrics}>
         <Button label="Add lyrics" onPress={onEdit} />
       </StateCard>
     );

@@ -3,6 +3,7 @@ import { useSong } from '@downstage/client/library';
 import { useSongEditor } from '@downstage/client/songs';
 import { GAPS } from '@downstage/core/design';
 import type { Song } from '@downstage/core/records';
+import { HINTS } from '@downstage/core/wording';
 import { usePreventRemove } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -71,7 +72,7 @@ function SongEditor({ song, navigation, route }: ScreenProps<'SongEditor'> & { s
             multiline
             scrollEnabled
             label="Lyrics"
-            placeholder="Put each [G]chord in brackets, just be[C]fore its syllable."
+            placeholder={HINTS.lyrics}
             autoCorrect={false}
             spellCheck={false}
             error={editor.errors.lyrics}
