@@ -61,7 +61,7 @@ describe('limits', () => {
   });
 });
 
-it.each(['"', '"a', ', "a', ' ', "'", '(', '{ns', '{ ', '{x_downstage:'])(
+it.each(['"', '"a', '"a" b', ', "a', ' ', "'", '(', '{ns', '{ ', '{x_downstage:'])(
   'gets through two million characters of %j',
   (unit) => {
     const flood = unit.repeat((2 * MB) / unit.length);

@@ -73,7 +73,8 @@ export function* readSource({ name, sizeBytes }: FileFacts, bytes: Uint8Array): 
   if (isMedia) return { kind, name };
 
   const text = textOf(bytes);
-  if (text.slice(0, 16).includes('\0'))
+  // UTF-16 without its mark would otherwise give the same error for every row.
+  if (text.slice(0, 16).split('\0').length > 4)
     return refused(kind === 'sheet' ? SAVE_SHEET_AS_UTF8 : SAVE_CHART_AS_UTF8);
   yield;
   if (kind === 'chart' && !(/\.txt$/i.test(name) && startsWithHeadings(text))) return { kind, name, text };

@@ -19,14 +19,15 @@ const SOUGHT = { any: 'charts, spreadsheets, PDFs or MP3s', mp3: 'MP3s', pdf: 'P
 interface DropboxBrowserProps {
   cloudFiles: CloudFiles;
   wanted: Wanted;
-  visible: boolean;
+  /** Called once the sheet has gone, so that the next screen or sheet can open. */
   onDone: (files: PickedFile[]) => void;
 }
 
 /** What is ticked stays ticked from one folder to the next. */
-export function DropboxBrowser({ cloudFiles, wanted, visible, onDone }: DropboxBrowserProps) {
+export function DropboxBrowser({ cloudFiles, wanted, onDone }: DropboxBrowserProps) {
   const { trail, entries, enter, leave, retry } = useCloudFolder(cloudFiles, wanted.kind);
-  const { progress, download, cancel } = useCloudDownload(cloudFiles, onDone);
+  const [result, setResult] = useState<PickedFile[] | null>(null);
+  const { progress, download, cancel } = useCloudDownload(cloudFiles, setResult);
   const [ticked, setTicked] = useState<ReadonlyMap<string, CloudEntry>>(new Map());
   const busy = progress !== null;
   const listed = Array.isArray(entries) ? entries : [];
@@ -68,7 +69,8 @@ export function DropboxBrowser({ cloudFiles, wanted, visible, onDone }: DropboxB
 
   return (
     <Sheet
-      visible={visible}
+      visible={result === null}
+      onHidden={() => result && onDone(result)}
       title={trail.at(-1)?.name ?? 'Dropbox'}
       onClose={cancel}
       holdsList

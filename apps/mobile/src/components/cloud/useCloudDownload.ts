@@ -22,7 +22,7 @@ export function useCloudDownload(cloudFiles: CloudFiles, onDone: (files: PickedF
         return;
       }
     }
-    onDone(entries.flatMap(({ id }) => fetched.get(id) ?? []));
+    if (!cancelled.current) onDone(entries.flatMap(({ id }) => fetched.get(id) ?? []));
   }
 
   function cancel() {

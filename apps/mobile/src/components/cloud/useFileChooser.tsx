@@ -10,8 +10,7 @@ import { useDropboxLink } from './useDropboxLink';
 interface Visit {
   number: number;
   wanted: Wanted;
-  /** Null once the browser is closing. */
-  finish: ((files: PickedFile[]) => void) | null;
+  finish: (files: PickedFile[]) => void;
 }
 
 /** `pick` gives no files when the user backs out or it fails, which it explains itself. Render `browser` once. */
@@ -49,11 +48,9 @@ export function useFileChooser() {
 
   async function fromDropbox(wanted: Wanted) {
     if (!linked && !(await offerToConnect())) return [];
-    const files = await new Promise<PickedFile[]>((finish) =>
+    return new Promise<PickedFile[]>((finish) =>
       setVisit((last) => ({ number: (last?.number ?? 0) + 1, wanted, finish })),
     );
-    setVisit((last) => last && { ...last, finish: null });
-    return files;
   }
 
   return {
@@ -69,8 +66,7 @@ export function useFileChooser() {
         key={visit.number}
         cloudFiles={cloudFiles}
         wanted={visit.wanted}
-        visible={visit.finish !== null}
-        onDone={(files) => visit.finish?.(files)}
+        onDone={visit.finish}
       />
     ),
   };

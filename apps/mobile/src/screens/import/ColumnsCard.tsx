@@ -12,8 +12,7 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Glyph, Group, Label, Row, Touchable } from '../../components/ui';
-import { Toggle } from '../../components/ui/Toggle';
+import { Glyph, Group, Label, Row, Toggle, Touchable } from '../../components/ui';
 import { themedStyles } from '../../theme';
 import { ColumnSheet } from './ColumnSheet';
 

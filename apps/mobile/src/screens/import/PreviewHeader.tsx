@@ -3,8 +3,7 @@ import { GAPS } from '@downstage/core/design';
 import { fillInOffer, jobSummary, selectionLabel } from '@downstage/core/importing';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { StyleSheet, View } from 'react-native';
-import { Group, Label, Row } from '../../components/ui';
-import { Toggle } from '../../components/ui/Toggle';
+import { Group, Label, Row, Toggle } from '../../components/ui';
 import { ColumnsCard } from './ColumnsCard';
 import { CountCards, type CountFilter } from './CountCards';
 

@@ -94,6 +94,19 @@ describe('rows', () => {
     expect(linesOf(plan.warnings)).toEqual([3]);
   });
 
+  it('keep a quotation that only begins a cell', () => {
+    const plan = planCsv('title,lyrics\n"Tin Roof" (live),"one, ""two"" three\n""four"" five"\nSpare Key,\n');
+    expect(songsOf(plan)).toMatchObject([
+      { title: '"Tin Roof" (live)', lyrics: 'one, "two" three\n"four" five' },
+      { title: 'Spare Key' },
+    ]);
+  });
+
+  it('with a NUL cost only themselves', () => {
+    const plan = planCsv('title\nA\0\nTin Roof\n');
+    expect([titlesOf(plan), linesOf(plan.errors)]).toEqual([['Tin Roof'], [2]]);
+  });
+
   it('name the lines that an unclosed quotation mark swallows', () => {
     const plan = planCsv('title,key\nTin Roof,G\n"Stay,Am\nSpare Key,C\n');
     expect(titlesOf(plan)).toEqual(['Tin Roof']);

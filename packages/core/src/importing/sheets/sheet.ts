@@ -29,17 +29,23 @@ function chooseDelimiter(text: string): string {
   return trials[0]?.delimiter ?? ',';
 }
 
-/** People type a space after each comma, but a quoted cell must begin with its quotation mark. */
-function closeGapsBeforeQuotes(text: string, delimiter: string): string {
-  if (!new RegExp(`(^|[${delimiter}]) +"[^"]`, 'm').test(text)) return text;
-  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,2000}")`, 'gm'), '$1$2');
+/** People type a space before a quoted cell, and cells such as `"Slow" Version` that only begin with a quotation. */
+function mendTypedQuotes(text: string, delimiter: string): string {
+  const cellStart = `(^|[${delimiter}])`;
+  const halfQuoted = `"[^"\\n${delimiter}]+" +[^"\\s${delimiter}][^"\\n${delimiter}]*(?=$|[${delimiter}])`;
+  if (!new RegExp(`${cellStart}( +"[^"]|${halfQuoted})`, 'm').test(text)) return text;
+  // Quoted cells are matched whole, so that nothing inside one is touched.
+  return text.replace(
+    new RegExp(`${cellStart} *(?:(${halfQuoted})|("[^"]*(?:""[^"]*){0,2000}"))`, 'gm'),
+    (_, start: string, half = '', whole?: string) => start + (whole ?? `"${half.replaceAll('"', '""')}"`),
+  );
 }
 
 export function* readSheet(fileText: string): Work<Sheet> {
   // Excel's hint at the delimiter, and the fence around a table that was copied from a chat.
   const text = fileText.replace(/^("?sep=|```).*/i, '').replace(/\n```\n*$/, '\n');
   const delimiter = chooseDelimiter(text);
-  const allRows = yield* readRows(closeGapsBeforeQuotes(text, delimiter), delimiter);
+  const allRows = yield* readRows(mendTypedQuotes(text, delimiter), delimiter);
   const headings = findHeadings(allRows);
   const rows = allRows.slice(headings?.index);
   const widest = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
