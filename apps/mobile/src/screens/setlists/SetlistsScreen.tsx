@@ -1,3 +1,4 @@
+import { useAgenda } from '@downstage/client/setlists';
 import type { Setlist } from '@downstage/core/records';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -14,6 +15,7 @@ export function SetlistsScreen() {
   const navigation = useStackNavigation();
   const openEditor = (setlistId: string) => navigation.navigate('SetlistEditor', { setlistId });
   const { copy, actionsFor } = useSetlistMenu({ onCopied: openEditor });
+  const hasSetlists = useAgenda().length > 0;
   const menu = useSheet<Setlist>();
   const creation = useSheet<true>();
   const create = () => creation.open(true);
@@ -21,10 +23,10 @@ export function SetlistsScreen() {
   return (
     <Page>
       <TabHeader title="Setlists">
-        <IconButton icon={Plus} label="New setlist" kind="solid" onPress={create} />
+        {hasSetlists && <IconButton icon={Plus} label="New setlist" kind="solid" onPress={create} />}
       </TabHeader>
       <Agenda
-        emptyAction={<Button kind="solid" label="Create setlist" icon={Plus} onPress={create} />}
+        emptyAction={<Button kind="solid" label="New setlist" icon={Plus} onPress={create} />}
         renderRow={(setlist, isPast) => (
           <SetlistRow setlistId={setlist.id} isPast={isPast} onPress={() => openEditor(setlist.id)}>
             {isPast && (
