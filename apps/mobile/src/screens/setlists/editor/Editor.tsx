@@ -2,6 +2,7 @@ import { useClient } from '@downstage/client';
 import { removeRow, useRunningOrder, type PlannedSetlist } from '@downstage/client/setlists';
 import { GAPS } from '@downstage/core/design';
 import { breakPlaces } from '@downstage/core/setlists';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -74,11 +75,7 @@ export function Editor({ planned }: { planned: PlannedSetlist }) {
       {outline.firstSet && <SetHeading set={outline.firstSet} onFit={actions.fit} />}
       {isEmpty && (
         <View style={styles.empty}>
-          <StateCard
-            icon={ListMusic}
-            title="Nothing to play yet"
-            message="Add songs from your library, then drag them into order."
-          />
+          <StateCard icon={ListMusic} {...EMPTY_STATES.runningOrder} />
         </View>
       )}
     </>

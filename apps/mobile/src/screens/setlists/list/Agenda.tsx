@@ -1,6 +1,7 @@
 import { useAgenda } from '@downstage/client/setlists';
 import { GAPS } from '@downstage/core/design';
 import type { Setlist } from '@downstage/core/records';
+import { EMPTY_STATES } from '@downstage/core/wording';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
@@ -17,11 +18,7 @@ export function Agenda({ renderRow, emptyAction }: AgendaProps) {
   if (agenda.length === 0) {
     return (
       <PageScroll>
-        <StateCard
-          icon={ListMusic}
-          title="Create your first setlist"
-          message="Put your songs in order, add breaks, and see how long the show runs."
-        >
+        <StateCard icon={ListMusic} {...EMPTY_STATES.setlists}>
           {emptyAction}
         </StateCard>
       </PageScroll>

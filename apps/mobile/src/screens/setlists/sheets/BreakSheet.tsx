@@ -1,6 +1,7 @@
 import { useBreakForm, useNewBreakForm, type PlannedSetlist } from '@downstage/client/setlists';
 import { GAPS } from '@downstage/core/design';
 import type { BreakItem } from '@downstage/core/records';
+import { HINTS } from '@downstage/core/wording';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import { FieldPair, NumberField } from './NumberField';
 function BreakFields({ form }: { form: ReturnType<typeof useBreakForm> }) {
   return (
     <>
-      <Field label="Label" placeholder="Optional, such as Interval" {...form.field('breakLabel')} />
+      <Field label="Label" placeholder={HINTS.breakLabel} {...form.field('breakLabel')} />
       <FieldPair>
         <NumberField label="Break length" unit="minutes" {...form.field('breakSec')} />
         <NumberField label="Next set’s length" unit="minutes" {...form.field('setTargetSec')} />

@@ -1,5 +1,6 @@
 import { useDetailsForm, useNewSetlistForm } from '@downstage/client/setlists';
 import type { Setlist } from '@downstage/core/records';
+import { HINTS } from '@downstage/core/wording';
 import { Field } from '../../../components/ui';
 import type { SheetControl } from '../useSheet';
 import { DateField } from './DateField';
@@ -11,12 +12,7 @@ function DetailsFields({ form }: { form: ReturnType<typeof useDetailsForm> }) {
       <Field label="Name" autoCapitalize="words" {...form.field('name')} />
       <DateField {...form.field('gigDate')} />
       <Field label="Venue" autoCapitalize="words" {...form.field('venue')} />
-      <Field
-        label="Notes"
-        placeholder="Load-in, parking, who to ask for"
-        multiline
-        {...form.field('notes')}
-      />
+      <Field label="Notes" placeholder={HINTS.setlistNotes} multiline {...form.field('notes')} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useFit, type PlannedSetlist } from '@downstage/client/setlists';
 import { GAPS } from '@downstage/core/design';
 import { gaugeOf, setName, type PlannedSet } from '@downstage/core/setlists';
+import { HINTS } from '@downstage/core/wording';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Group, Label, Sheet, Touchable } from '../../../components/ui';
 import { Gauge } from '../Gauge';
@@ -41,10 +42,7 @@ export function FitSheet({
       {gauge && <Gauge {...gauge} />}
       {caution && <Banner tone="amber" text={caution} />}
       {suggestions.length === 0 ? (
-        <Label tone="second">
-          No change of one or two songs gets closer. Fit chooses from songs that have a length and are not in
-          this setlist yet.
-        </Label>
+        <Label tone="second">{HINTS.noFit}</Label>
       ) : (
         <Group label="Tap one to apply it">
           {suggestions.map((suggestion, rank) => (

@@ -1,4 +1,5 @@
 import { useLengthsForm, type PlannedSetlist } from '@downstage/client/setlists';
+import { HINTS } from '@downstage/core/wording';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { Field, Label } from '../../../components/ui';
@@ -11,7 +12,7 @@ export function LengthsSheet({ planned, visible, onClose }: SheetControl & { pla
   return (
     <FormSheet form={form} visible={visible} title="Missing lengths">
       <Label variant="hint" tone="second">
-        A length is saved with its song, so it counts in every setlist. Skip any that you don’t know.
+        {HINTS.missingLengths}
       </Label>
       {songs.map(({ id, title }, index) => {
         const isLast = index === songs.length - 1;

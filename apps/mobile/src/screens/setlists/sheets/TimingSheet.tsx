@@ -1,4 +1,5 @@
 import { useTimingForm, type PlannedSetlist } from '@downstage/client/setlists';
+import { HINTS } from '@downstage/core/wording';
 import { Field, Label } from '../../../components/ui';
 import type { SheetControl } from '../useSheet';
 import { FormSheet } from './FormSheet';
@@ -10,7 +11,7 @@ export function TimingSheet({ planned, visible, onClose }: SheetControl & { plan
   return (
     <FormSheet form={form} visible={visible} title="Timing">
       <Label variant="hint" tone="second">
-        Fill in any of these to see when each song starts and whether each set fits its slot.
+        {HINTS.timing}
       </Label>
       <FieldPair>
         <Field
