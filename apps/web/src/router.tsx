@@ -23,10 +23,15 @@ const LAZY_PAGES = {
 /** Fetches the other pages behind the first, so that they all open if the connection drops. */
 export const fetchPagesAhead = () => Promise.allSettled(Object.values(LAZY_PAGES).map((load) => load()));
 
-const page = (path: string, Component: () => Promise<ComponentType>, handle: Place): RouteObject => ({
+/** The router would leave a page blank if its code failed to load, so this hands the error to its boundary. */
+const failedPage = (error: unknown) => (): never => {
+  throw error;
+};
+
+const page = (path: string, load: () => Promise<ComponentType>, handle: Place): RouteObject => ({
   path,
   handle,
-  lazy: { Component },
+  lazy: { Component: () => load().catch(failedPage) },
   ErrorBoundary: RouteFailure,
   HydrateFallback: () => null,
 });

@@ -51,10 +51,10 @@
   bdi {
     font-size: 0.88em;
   }
-  &:dir(ltr) bdi {
+  [dir='ltr'] > & bdi {
     padding-right: 0.5em;
   }
-  &:dir(rtl) bdi {
+  [dir='rtl'] > & bdi {
     padding-left: 0.5em;
   }
 }
@@ -84,6 +84,10 @@
 .chart-comment p {
   font-size: 0.88em;
   font-style: italic;
+}
+
+.chart-comment .small-print {
+  font-size: 0.7em;
 }
 
 .chart-tab pre,

@@ -89,7 +89,6 @@
   min-width: 2.1ch;
   color: var(--second-text);
   font-size: 0.6em;
-  font-variant-numeric: tabular-nums;
   text-align: right;
 }
 

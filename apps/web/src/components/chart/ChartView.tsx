@@ -40,7 +40,10 @@ function LineContent({ line }: { line: ChartLine }) {
   // A wide tab slides sideways, which a keyboard can do only once it has the focus.
   if (line.kind === 'tab') return <pre tabIndex={0}>{line.text}</pre>;
   return (
-    <p dir={directionOf(lineText(line))}>
+    <p
+      dir={directionOf(lineText(line))}
+      className={clsx('spans' in line && line.isSmallPrint && 'small-print')}
+    >
       {'text' in line
         ? line.text
         : line.spans.map(({ text, isChord }, index) => (isChord ? <b key={index}>{text}</b> : text))}

@@ -36,7 +36,7 @@ export function ShareDialog({ setlist, onClose }: { setlist: Setlist; onClose: (
           </Button>
         )}
       </div>
-      <pre tabIndex={0} className="share-text" data-testid="share-text">
+      <pre tabIndex={0} className="share-text">
         {text}
       </pre>
     </Dialog>

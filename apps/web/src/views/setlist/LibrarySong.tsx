@@ -11,6 +11,8 @@ import { MatchingLine } from '../../components/MatchingLine';
 import { KeyTile } from '../../components/Tiles';
 import { LIBRARY_SONG } from './useDragging';
 
+export const LIBRARY_HINT_ID = 'library-hint';
+
 /** A click, a key or a finger adds the song or scrolls. Only a mouse that travels drags it. */
 const SENSORS = [
   PointerSensor.configure({
@@ -40,23 +42,21 @@ export function LibrarySong({ songId, lyricQuery, isListed, played, isDraggable,
   });
   if (!song) return null;
   const lastPlayed = lastPlayedLabel(played);
-  const detailsId = `details-${songId}`;
+
   return (
     <button
       ref={isDraggable ? ref : undefined}
       type="button"
       className="list-choice library-song"
-      aria-label={`Add ${song.title}${isListed ? ' again' : ''}`}
+      // dnd-kit would describe it as something to drag with the keyboard.
       aria-roledescription="button"
-      aria-describedby={detailsId}
+      aria-describedby={isDraggable ? LIBRARY_HINT_ID : undefined}
       // The second click of a double click would add it twice.
       onClick={({ detail }) => detail < 2 && onAdd(songId)}
     >
       <KeyTile name={soundingKey(song)} />
-      <span id={detailsId} className="words one-line">
-        <span aria-hidden className="strong">
-          {song.title}
-        </span>
+      <span className="words one-line">
+        <span className="strong">{song.title}</span>
         <span className="small">
           {lyricQuery ? (
             <MatchingLine songId={songId} query={lyricQuery} />
@@ -70,7 +70,11 @@ export function LibrarySong({ songId, lyricQuery, isListed, played, isDraggable,
           </span>
         )}
       </span>
-      {isListed ? <Check className="green" /> : <Plus />}
+      {isListed ? (
+        <Check role="img" aria-label="Add again" className="green" />
+      ) : (
+        <Plus role="img" aria-label="Add" />
+      )}
     </button>
   );
 }

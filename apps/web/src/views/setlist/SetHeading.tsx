@@ -13,9 +13,7 @@ export function Gauge({ state, miss, reading, within, beyond }: SetGauge) {
         <span style={{ width: `${beyond * 100}%` }} />
       </div>
       <span className="small">{reading}</span>
-      <strong className={COLOURS[state]} data-testid="set-miss">
-        {miss}
-      </strong>
+      <strong className={COLOURS[state]}>{miss}</strong>
     </div>
   );
 }

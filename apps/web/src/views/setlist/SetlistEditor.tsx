@@ -8,6 +8,7 @@ import { Dialog } from '../../components/ui';
 import { useMediaQuery } from '../../hooks/useMediaQuery';
 import { EditorDialog, type Subject } from './dialogs/EditorDialog';
 import { LibraryPanel } from './LibraryPanel';
+import { LIBRARY_HINT_ID } from './LibrarySong';
 import { Overview } from './Overview';
 import { RunningOrder } from './RunningOrder';
 import { Toolbar } from './Toolbar';
@@ -48,7 +49,9 @@ export function SetlistEditor({ planned }: { planned: PlannedSetlist }) {
         {hasRoomForLibrary && (
           <aside aria-label="Library" className="library-panel">
             <h2>Library</h2>
-            <p className="small">Click a song to add it, or drag it into place.</p>
+            <p id={LIBRARY_HINT_ID} className="small">
+              Click a song to add it, or drag it into place.
+            </p>
             {library}
           </aside>
         )}
@@ -58,7 +61,9 @@ export function SetlistEditor({ planned }: { planned: PlannedSetlist }) {
           {library}
         </Dialog>
       )}
-      {subject && <EditorDialog planned={planned} subject={subject} onClose={() => setSubject(null)} />}
+      {subject && (
+        <EditorDialog planned={planned} subject={subject} onMove={move} onClose={() => setSubject(null)} />
+      )}
     </DragDropProvider>
   );
 }

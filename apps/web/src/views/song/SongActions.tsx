@@ -37,7 +37,7 @@ export function SongActions({ song }: { song: Song }) {
       <Button icon={ListPlus} onClick={() => setAdding(true)}>
         Add to setlist
       </Button>
-      <LinkButton to={songEditorPath(song.id)} kind="solid" icon={Pencil}>
+      <LinkButton to={songEditorPath(song.id)} state={{ fromSongPage: true }} kind="solid" icon={Pencil}>
         Edit
       </LinkButton>
       <Menu label="More" actions={actions} />

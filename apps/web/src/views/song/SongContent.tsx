@@ -40,7 +40,9 @@ export function SongContent({ song, hasLyrics }: { song: Song; hasLyrics: boolea
     if (hasLyrics) return <SongChart song={song} />;
     return (
       <StateCard icon={FileText} {...EMPTY_STATES.lyrics}>
-        <LinkButton to={songEditorPath(song.id)}>Add lyrics</LinkButton>
+        <LinkButton to={songEditorPath(song.id)} state={{ fromSongPage: true }}>
+          Add lyrics
+        </LinkButton>
       </StateCard>
     );
   }

@@ -56,7 +56,7 @@ export function LyricsField({
               key={tag.label}
               type="button"
               className="chip"
-              aria-label={tag.description}
+
               title={tag.description}
               onClick={() => insert(tag)}
             >

@@ -6,7 +6,6 @@ import { Globe } from 'lucide-react';
 import { useRef } from 'react';
 import { Banner, Button, Field, Form, LinkButton, TextArea } from '../../components/ui';
 import { shortcutLabel, useShortcut } from '../../hooks/useShortcut';
-import { songPath } from '../../paths';
 import { AttachmentRows } from './AttachmentRows';
 import { LyricsField } from './LyricsField';
 import { Preview } from './Preview';
@@ -14,7 +13,7 @@ import { useEditorExits } from './useEditorExits';
 
 export function SongEditor({ song }: { song: Song | null }) {
   const editor = useSongEditor(song);
-  const { saveAndLeave, saveAndStay } = useEditorExits(editor);
+  const { close, saveAndLeave, saveAndStay } = useEditorExits(editor);
   const { opened, texts } = editor;
   const searchUrl = lyricsSearchUrl(texts.title, texts.artist);
   // The shortcut submits the form too, so that a refused field gets the focus either way.
@@ -38,9 +37,9 @@ export function SongEditor({ song }: { song: Song | null }) {
         <span className="small editor-hint">
           <kbd>{shortcutLabel('S')}</kbd> saves as you go
         </span>
-        <LinkButton kind="plain" to={opened ? songPath(opened.id) : '/songs'} replace>
+        <Button kind="plain" onClick={close}>
           {editor.dirty ? 'Cancel' : 'Close'}
-        </LinkButton>
+        </Button>
         <Button type="submit" kind="solid" busy={editor.busy}>
           Save
         </Button>

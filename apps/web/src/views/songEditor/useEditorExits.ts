@@ -24,10 +24,18 @@ export function useEditorExits(editor: SongEditor) {
     if (blocker.state === 'blocked') void ask();
   }, [blocker]);
 
+  /** Goes back when the song's page is just behind, so that it is not in the history twice. */
+  function leave(songId = editor.opened?.id) {
+    if (location.state?.fromSongPage) return navigate(-1);
+    return navigate(songId ? songPath(songId) : '/songs', { replace: true });
+  }
+
   return {
+    close: () => leave(),
+
     async saveAndLeave() {
       const songId = await editor.submit();
-      if (songId) await navigate(songPath(songId), { replace: true });
+      if (songId) await leave(songId);
     },
 
     async saveAndStay() {

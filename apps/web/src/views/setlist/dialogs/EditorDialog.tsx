@@ -6,7 +6,7 @@ import { ChangesDialog } from './ChangesDialog';
 import { FitDialog } from './FitDialog';
 import { SongItemDialog } from './SongItemDialog';
 import { LengthsDialog, TimingDialog } from './TimingDialogs';
-import type { SetlistDialogProps } from './types';
+import type { MoveRow, SetlistDialogProps } from './types';
 
 export type Subject =
   | { type: 'details' | 'share' | 'timing' | 'lengths' | 'changes' }
@@ -14,7 +14,11 @@ export type Subject =
   | { type: 'fit'; set: PlannedSet }
   | PlanEntry;
 
-export function EditorDialog({ subject, ...dialog }: SetlistDialogProps & { subject: Subject }) {
+export function EditorDialog({
+  subject,
+  onMove,
+  ...dialog
+}: SetlistDialogProps & { subject: Subject; onMove: MoveRow }) {
   const { setlist } = dialog.planned;
   switch (subject.type) {
     case 'details':
@@ -34,6 +38,6 @@ export function EditorDialog({ subject, ...dialog }: SetlistDialogProps & { subj
     case 'break':
       return <BreakDialog {...dialog} item={subject.item} />;
     case 'song':
-      return <SongItemDialog {...dialog} opened={subject} />;
+      return <SongItemDialog {...dialog} opened={subject} onMove={onMove} />;
   }
 }

@@ -2,15 +2,15 @@ import { useSong } from '@downstage/client/library';
 import { useItemKey, useNoteForm } from '@downstage/client/setlists';
 import { useChart } from '@downstage/client/transposing';
 import type { Song, SongItem } from '@downstage/core/records';
-import type { PlannedSong } from '@downstage/core/setlists';
-import { FileMusic } from 'lucide-react';
+import { movesToOtherSets, setName, type PlannedSong } from '@downstage/core/setlists';
+import { ArrowUpDown, FileMusic } from 'lucide-react';
 import { useRef } from 'react';
 import { useNavigate } from 'react-router';
 import { ChartView } from '../../../components/chart/ChartView';
 import { TransposeControl } from '../../../components/transposing/TransposeControl';
 import { Banner, Button, Dialog, Field, Form } from '../../../components/ui';
 import { songPath } from '../../../paths';
-import type { SetlistDialogProps } from './types';
+import type { MoveRow, SetlistDialogProps } from './types';
 
 function ItemKey({ setlistId, song, item }: { setlistId: string; song: Song; item: SongItem }) {
   const { control, explanation, followSong } = useItemKey(setlistId, song, item);
@@ -36,14 +36,16 @@ function ItemKey({ setlistId, song, item }: { setlistId: string; song: Song; ite
   );
 }
 
+interface SongItemDialogProps extends SetlistDialogProps {
+  opened: PlannedSong;
+  onMove: MoveRow;
+}
+
 /** Key and capo are saved as they change, and the note on any way out. */
-export function SongItemDialog({
-  planned: { setlist, plan },
-  opened,
-  onClose,
-}: SetlistDialogProps & { opened: PlannedSong }) {
+export function SongItemDialog({ planned: { setlist, plan }, opened, onMove, onClose }: SongItemDialogProps) {
   const navigate = useNavigate();
-  const { item } = plan.songs.find((planned) => planned.item.id === opened.item.id) ?? opened;
+  const current = plan.songs.find(({ item }) => item.id === opened.item.id) ?? opened;
+  const { item } = current;
   const song = useSong(item.songId);
   const afterSaving = useRef(onClose);
   const form = useNoteForm(setlist.id, item, () => afterSaving.current());
@@ -51,6 +53,11 @@ export function SongItemDialog({
   const saveThen = (next: () => void) => () => {
     afterSaving.current = next;
     return form.submit();
+  };
+
+  const moveTo = (toIndex: number) => () => {
+    onMove(item.id, toIndex);
+    onClose();
   };
 
   if (!song) return null;
@@ -61,6 +68,11 @@ export function SongItemDialog({
         <ItemKey setlistId={setlist.id} song={song} item={item} />
         <Banner text={form.failure} />
         <div className="dialog-actions">
+          {movesToOtherSets(plan, current).map(({ setNumber, toIndex }) => (
+            <Button key={setNumber} kind="plain" icon={ArrowUpDown} onClick={saveThen(moveTo(toIndex))}>
+              Move to {setName(setNumber)}
+            </Button>
+          ))}
           <Button kind="plain" icon={FileMusic} onClick={saveThen(() => navigate(songPath(song.id)))}>
             Open song
           </Button>

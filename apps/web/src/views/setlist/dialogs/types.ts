@@ -4,3 +4,5 @@ export interface SetlistDialogProps {
   planned: PlannedSetlist;
   onClose: () => void;
 }
+
+export type MoveRow = (itemId: string, toIndex: number) => void;
