@@ -78,6 +78,6 @@ export function drawnPages(position: Position, restedIndex: number) {
     .sort((one, other) => one - other)
     .flatMap((slot) => {
       const page = slot === shown && request ? request : pages[slot];
-      return page ? [{ slot, page, isShown: slot === shown, next: pages[slot + 1] }] : [];
+      return page ? [{ slot, page, next: pages[slot + 1] }] : [];
     });
 }

@@ -1,11 +1,13 @@
 import { GAPS } from '@downstage/core/design';
 import { shownPage } from '@downstage/core/stage';
-import { useDeferredValue, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLastValue } from '../../../hooks/useLastValue';
 import { READING_WIDTH, themedStyles } from '../../../theme';
 import type { ChartReader } from '../reading/useChartReading';
 import { useStageState } from '../StageContext';
+import { useRested } from '../useRested';
 import { useStageLayout } from '../useStageLayout';
 import { SongControls } from './SongControls';
 import { Toolbar, type ToolbarActions } from './Toolbar';
@@ -15,8 +17,9 @@ interface DockProps extends ToolbarActions {
 }
 
 function ShownSongControls({ reader }: Pick<DockProps, 'reader'>) {
-  // The words come first, and the controls a frame behind.
-  const page = useDeferredValue(useStageState(shownPage));
+  // After a change of song the words come first, and the controls a moment behind.
+  const shown = useStageState(shownPage);
+  const page = useLastValue(useRested(shown.id) === shown.id ? shown : null) ?? shown;
   return <SongControls page={page} reader={reader} />;
 }
 

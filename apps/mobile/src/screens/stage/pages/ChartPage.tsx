@@ -1,8 +1,8 @@
 import { useSetting } from '@downstage/client/settings';
 import { useChart } from '@downstage/client/transposing';
 import { CORNERS, GAPS } from '@downstage/core/design';
-import { pixelsPerSecond, type Arrival, type SongPage, type StagePage } from '@downstage/core/stage';
-import { memo, useImperativeHandle, type RefObject } from 'react';
+import { pixelsPerSecond, type SongPage, type StagePage } from '@downstage/core/stage';
+import { memo, type RefObject } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ChartCaption } from '../../../components/chart/ChartCaption';
@@ -10,17 +10,15 @@ import { ChartView } from '../../../components/chart/ChartView';
 import { chartLineHeight } from '../../../components/chart/metrics';
 import { Label } from '../../../components/ui';
 import { themedStyles } from '../../../theme';
-import { useAutoScroll } from '../reading/useAutoScroll';
+import { ChartDriver } from '../reading/ChartDriver';
 import { useChartReading, type ChartReader } from '../reading/useChartReading';
-import { useStage, useStageState } from '../StageContext';
+import { useStage } from '../StageContext';
 import { useStageLayout } from '../useStageLayout';
 import { UpNext } from './UpNext';
 
 interface ChartPageProps {
   page: SongPage;
   next?: StagePage;
-  /** Null while the page waits off screen. */
-  arrival: Arrival | null;
   reader: RefObject<ChartReader | null>;
 }
 
@@ -40,61 +38,60 @@ const ChartEnd = memo(function ChartEnd({ isListed, next }: { isListed: boolean;
   );
 });
 
-export const ChartPage = memo(function ChartPage({ page, next, arrival, reader }: ChartPageProps) {
+export const ChartPage = memo(function ChartPage({ page, next, reader }: ChartPageProps) {
   const styles = useStyles();
   const { song, listed } = page;
   const { stopScrolling } = useStage();
   const { wordsSize, margin, pageWidth } = useStageLayout();
   const chart = useChart(song, listed?.item);
   const lineHeight = chartLineHeight(wordsSize) * useWindowDimensions().fontScale;
-  const reading = useChartReading(chart, lineHeight * song.zoomScale, arrival);
-  useImperativeHandle(arrival ? reader : null, () => reading.reader);
-
+  const reading = useChartReading(chart, lineHeight * song.zoomScale);
   const defaultSpeed = useSetting('defaultScrollSpeed');
-  const isScrolling = useStageState((state) => state.isScrolling && arrival !== null);
   const rate = pixelsPerSecond(song.scrollSpeed ?? defaultSpeed, lineHeight, song.zoomScale);
-  useAutoScroll(reading.scroller, { isScrolling, rate, onEnd: stopScrolling });
 
   return (
-    <View ref={reading.views.frame} collapsable={false} style={styles.frame}>
-      <Animated.ScrollView
-        ref={reading.scroller.ref}
-        testID="stage-scroll"
-        indicatorStyle="white"
-        // On iOS a tap that strays from a zoom corner onto the status bar would lose the player's place.
-        scrollsToTop={false}
-        onScrollBeginDrag={stopScrolling}
-        {...reading.scrollProps}
-      >
-        <View
-          ref={reading.views.content}
-          collapsable={false}
-          style={[styles.content, { paddingHorizontal: margin }]}
+    <>
+      <View ref={reading.views.frame} collapsable={false} style={styles.frame}>
+        <Animated.ScrollView
+          ref={reading.scroller.ref}
+          testID="stage-scroll"
+          indicatorStyle="white"
+          // On iOS a tap that strays from a zoom corner onto the status bar would lose the player's place.
+          scrollsToTop={false}
+          onScrollBeginDrag={stopScrolling}
+          {...reading.scrollProps}
         >
-          {!!listed?.item.note && (
-            <View style={styles.note}>
-              <Label variant="lead" tone="amber">
-                {listed.item.note}
+          <View
+            ref={reading.views.content}
+            collapsable={false}
+            style={[styles.content, { paddingHorizontal: margin }]}
+          >
+            {!!listed?.item.note && (
+              <View style={styles.note}>
+                <Label variant="lead" tone="amber">
+                  {listed.item.note}
+                </Label>
+              </View>
+            )}
+            <ChartCaption chart={chart} song={song} />
+            <ChartView
+              ref={reading.views.chart}
+              chart={chart}
+              fontSize={wordsSize * song.zoomScale}
+              width={pageWidth}
+              lineLimit={reading.lineLimit}
+            />
+            {chart.lines.length === 0 && (
+              <Label variant="hero" tone="second">
+                This song has no lyrics.
               </Label>
-            </View>
-          )}
-          <ChartCaption chart={chart} song={song} />
-          <ChartView
-            ref={reading.views.chart}
-            chart={chart}
-            fontSize={wordsSize * song.zoomScale}
-            width={pageWidth}
-            lineLimit={reading.lineLimit}
-          />
-          {chart.lines.length === 0 && (
-            <Label variant="hero" tone="second">
-              This song has no lyrics.
-            </Label>
-          )}
-          {reading.lineLimit >= chart.lines.length && <ChartEnd isListed={listed !== null} next={next} />}
-        </View>
-      </Animated.ScrollView>
-    </View>
+            )}
+            {reading.lineLimit >= chart.lines.length && <ChartEnd isListed={listed !== null} next={next} />}
+          </View>
+        </Animated.ScrollView>
+      </View>
+      <ChartDriver pageId={page.id} reading={reading} rate={rate} reader={reader} />
+    </>
   );
 });
 

@@ -1,4 +1,4 @@
-import { drawnPages, type Arrival, type StagePage } from '@downstage/core/stage';
+import { drawnPages, shownPage, type StagePage } from '@downstage/core/stage';
 import { memo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -17,44 +17,46 @@ interface PagerProps {
   reader: RefObject<ChartReader | null>;
 }
 
-interface SlotProps {
-  slot: number;
+interface RowProps extends PagerProps {
   slotInView: SharedValue<number>;
-  isShown: boolean;
-  children: ReactNode;
 }
 
-function Slot({ slot, slotInView, isShown, children }: SlotProps) {
-  const { width } = useWindowDimensions();
-  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: (slot - slotInView.get()) * width }] }));
+/** The only part of a slot that is drawn again when the song changes. */
+function PageFrame({ pageId, children }: { pageId: string; children: ReactNode }) {
+  const isShown = useStageState((state) => shownPage(state).id === pageId);
   return (
-    <Animated.View
+    <View
       testID={isShown ? 'shown-page' : 'ready-page'}
       aria-hidden={!isShown}
-      style={[StyleSheet.absoluteFill, placed]}
+      style={StyleSheet.absoluteFill}
     >
       {children}
-    </Animated.View>
+    </View>
   );
 }
 
-function Slots({ reader, slotInView }: PagerProps & Pick<SlotProps, 'slotInView'>) {
-  const { arrival, ...position } = useStageState(
-    useShallow(({ pages, index, request, arrival }) => ({ pages, index, request, arrival })),
-  );
-  const restedIndex = useRested(position.index);
+const Slot = memo(function Slot(props: RowProps & { slot: number; page: StagePage; next?: StagePage }) {
+  const { slot, slotInView, page, next, reader } = props;
+  const { width } = useWindowDimensions();
+  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: (slot - slotInView.get()) * width }] }));
 
-  function draw(page: StagePage, next: StagePage | undefined, arrivedBy: Arrival | null) {
+  function drawPage() {
     if (page.type === 'break') return <BreakCard page={page} next={next} />;
     if (page.showsPdf && page.song.pdfId) return <PdfPage pageId={page.id} pdfId={page.song.pdfId} />;
-    return <ChartPage page={page} next={next} arrival={arrivedBy} reader={reader} />;
+    return <ChartPage page={page} next={next} reader={reader} />;
   }
 
-  return drawnPages(position, restedIndex).map(({ slot, page, next, isShown }) => (
-    <Slot key={page.id} slot={slot} slotInView={slotInView} isShown={isShown}>
-      {draw(page, next, isShown ? arrival : null)}
-    </Slot>
-  ));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, placed]}>
+      <PageFrame pageId={page.id}>{drawPage()}</PageFrame>
+    </Animated.View>
+  );
+});
+
+function Slots(row: RowProps) {
+  const position = useStageState(useShallow(({ pages, index, request }) => ({ pages, index, request })));
+  const restedIndex = useRested(position.index);
+  return drawnPages(position, restedIndex).map((drawn) => <Slot key={drawn.page.id} {...row} {...drawn} />);
 }
 
 /** The page on screen, with its neighbours drawn just outside it, so that a change of song only moves them. */

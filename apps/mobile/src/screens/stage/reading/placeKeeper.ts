@@ -30,8 +30,9 @@ export function createPlaceKeeper(measure: ChartMeasure, jumpTo: (y: number) => 
   function noteScroll(offset: number) {
     // A new layout scrolls the view too, and that is not the player moving on.
     if (restore() || (place && isNear(offset, place.offset))) return;
-    const line = measure.lineAt(offset + 1);
-    const extent = measure.extentOf(line);
+    const kept = place && offset >= place.extent.top && offset + 1 < place.extent.bottom ? place : null;
+    const line = kept?.line ?? measure.lineAt(offset + 1);
+    const extent = kept?.extent ?? measure.extentOf(line);
     const share = Math.max(0, offset - extent.top) / (extent.bottom - extent.top || 1);
     place = line && offset + 1 >= extent.top ? { line, share, extent, offset } : null;
   }

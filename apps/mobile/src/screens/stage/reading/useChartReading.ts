@@ -20,14 +20,16 @@ export interface ChartReader {
   linesToScroll: () => number;
 }
 
+export type ChartReading = ReturnType<typeof useChartReading>;
+
 /** Everything about where a chart is scrolled to. `lineHeight` is a row of words as drawn. */
-export function useChartReading(chart: Chart, lineHeight: number, arrival: Arrival | null) {
+export function useChartReading(chart: Chart, lineHeight: number) {
   const scroller = useScroller();
   const [measure] = useState(createChartMeasure);
   const [placeKeeper] = useState(() => createPlaceKeeper(measure, scroller.jumpTo));
   const growing = useGrowingChart();
   const [runLines, setRunLines] = useState(0);
-  const visit = useRef({ isShown: false, seeksEnd: false }).current;
+  const seeksEnd = useRef(false);
   const lineCount = chart.lines.length;
   const lineLimit =
     lineCount <= LONGEST_DRAWN_WHOLE ? lineCount : Math.min(lineCount, growing.lineLimit + runLines);
@@ -43,7 +45,7 @@ export function useChartReading(chart: Chart, lineHeight: number, arrival: Arriv
 
   const reader: ChartReader = {
     turn(direction) {
-      if (visit.seeksEnd) return direction === -1;
+      if (seeksEnd.current) return direction === -1;
       const offset = turnScreen(scroller.restingOffset(), direction, layout());
       if (offset !== null) scroller.glideTo(offset);
       return offset !== null;
@@ -55,22 +57,22 @@ export function useChartReading(chart: Chart, lineHeight: number, arrival: Arriv
     },
   };
 
-  function arrive(at: Arrival | null) {
-    visit.isShown = at !== null;
-    visit.seeksEnd = at === 'end';
-    const offset = scroller.restingOffset();
-    if (offset > 0 && (at === 'start' || (at === 'unfinished' && showsLastWords(offset, layout())))) {
-      scroller.jumpTo(0);
-    }
-  }
-
-  useLayoutEffect(() => {
-    if (visit.isShown !== (arrival !== null)) arrive(arrival);
-    if (!visit.seeksEnd) return;
+  function runTowardEnd() {
+    if (!seeksEnd.current) return;
     scroller.jumpTo(measure.end());
-    if (isWhole) visit.seeksEnd = false;
+    if (isWhole) seeksEnd.current = false;
     else startTransition(() => setRunLines(runLines + RUN_TOWARD_END));
-  });
+  }
+  useLayoutEffect(runTowardEnd);
+
+  /** Null when the chart leaves the screen. */
+  function arrive(at: Arrival | null) {
+    seeksEnd.current = at === 'end';
+    runTowardEnd();
+    if (at !== 'start' && at !== 'unfinished') return;
+    const offset = scroller.restingOffset();
+    if (offset > 0 && (at === 'start' || showsLastWords(offset, layout()))) scroller.jumpTo(0);
+  }
 
   const noteLayout = useCallback(() => {
     scroller.end.set({ offset: measure.end(), isFinal: isWhole });
@@ -91,5 +93,5 @@ export function useChartReading(chart: Chart, lineHeight: number, arrival: Arriv
     },
   } satisfies ScrollViewProps;
 
-  return { scroller, reader, views: measure.views, lineLimit, scrollProps };
+  return { scroller, reader, arrive, views: measure.views, lineLimit, scrollProps };
 }
