@@ -54,7 +54,9 @@ export function createSync({ services, library, settings, account, attachments }
     store.setState({ syncing: true });
     let problem: string | null = null;
     try {
+      const wasSaidOffline = !store.getState().online;
       await pushThenPull({ services, library, session });
+      if (wasSaidOffline) store.setState({ online: true });
       if (account.store.getState().session === session) {
         await settings.change({ lastSyncAt: new Date(services.now()).toISOString() });
         void attachments.transferAll();

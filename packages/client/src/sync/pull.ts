@@ -4,31 +4,39 @@ import { request, requireField } from '../api';
 import { absorb, countIn, idsOf } from './absorb';
 import type { Exchange, SyncProgress } from './exchange';
 
-/** Fetches what changed since the cursor. Each page and its cursor are saved together. */
+async function fetchPage({ services, session }: Exchange, since: string | null) {
+  const query = since ? `?since=${encodeURIComponent(since)}` : '';
+  const page = await request<PullPage>(services, session, 'GET', `/sync${query}`);
+  requireField(page, 'cursor');
+  return { records: fromWire(page, services.now()), cursor: page.cursor, more: page.more };
+}
+
+type Page = Awaited<ReturnType<typeof fetchPage>>;
+
+/** A page and its cursor are saved together. */
+const storePage = ({ library, session }: Exchange, page: Page) =>
+  library.transact({
+    read: idsOf(page.records),
+    decide(found, link) {
+      requireSession(link, session);
+      // Another tab may have pulled further already.
+      const cursor = link.cursor && link.cursor > page.cursor ? link.cursor : page.cursor;
+      return { ...absorb(found, page.records), link: { ...link, cursor } };
+    },
+  });
+
+/** Fetches what changed since the cursor, each page while the one before it is being stored. */
 export async function pullChanges(exchange: Exchange, report: (progress: SyncProgress) => void) {
-  const { services, library, session } = exchange;
-  const start = library.store.getState().link;
-  requireSession(start, session);
+  const { link } = exchange.library.store.getState();
+  requireSession(link, exchange.session);
 
-  let since = start.cursor;
-  for (let done = 0, more = true; more;) {
-    const query = since ? `?since=${encodeURIComponent(since)}` : '';
-    const page: PullPage = await request<PullPage>(services, session, 'GET', `/sync${query}`);
-    requireField(page, 'cursor');
-    const records = fromWire(page, services.now());
-    if (countIn(records) === 0 && page.cursor === since) return;
-
-    await library.transact({
-      read: idsOf(records),
-      decide(found, link) {
-        requireSession(link, session);
-        // Another tab may have pulled further already.
-        const cursor = link.cursor && link.cursor > page.cursor ? link.cursor : page.cursor;
-        return { ...absorb(found, records), link: { ...link, cursor } };
-      },
-    });
-    done += records.songs.length;
-    ({ cursor: since, more } = page);
-    if (more) report({ direction: 'down', done });
+  let page = await fetchPage(exchange, link.cursor);
+  if (countIn(page.records) === 0 && page.cursor === link.cursor) return;
+  for (let done = 0; page.more;) {
+    const storing = storePage(exchange, page);
+    done += page.records.songs.length;
+    [page] = await Promise.all([fetchPage(exchange, page.cursor).finally(() => storing), storing]);
+    report({ direction: 'down', done });
   }
+  await storePage(exchange, page);
 }

@@ -6,9 +6,11 @@ import { inBatches, type Stored } from '../storage';
 import { absorb, countIn, idsOf } from './absorb';
 import type { Exchange, SyncProgress } from './exchange';
 
-const BATCH_RECORDS = 250;
-/** Small enough to get through a weak connection within the timeout. */
-const BATCH_CHARACTERS = 600_000;
+/** Batches start small and double, so that a connection too weak for a large one still gets somewhere. */
+const BATCH_RECORDS = { first: 16, largest: 128 };
+const BATCH_CHARACTERS = 400_000;
+/** While the server stores one batch, the device stores the answer to another. */
+const LANES = 2;
 
 /** A proxy's 400 says nothing about the records, so they stay pending. Its size limit does. */
 const isAboutRecords = (error: unknown): error is ServerError =>
@@ -104,16 +106,29 @@ async function send<Kind extends RecordKind>(
   });
 }
 
+function* growingBatches(ids: readonly string[]) {
+  for (let start = 0, size = BATCH_RECORDS.first; start < ids.length;) {
+    yield ids.slice(start, start + size);
+    start += size;
+    size = Math.min(size * 2, BATCH_RECORDS.largest);
+  }
+}
+
 /** Sends every pending record whole, and merges the server's answer back in. */
 export async function pushPending(exchange: Exchange, report: (progress: SyncProgress) => void) {
   const pending = await exchange.library.pendingIds();
   const total = countIn(pending);
   let done = 0;
   for (const kind of RECORD_KINDS) {
-    for (const ids of inBatches(pending[kind], BATCH_RECORDS)) {
-      report({ direction: 'up', done, total });
-      await send(exchange, kind, await readPending(exchange, kind, ids));
-      done += ids.length;
-    }
+    // The lanes share one generator, and a lane that fails closes it for the other.
+    const batches = growingBatches(pending[kind]);
+    const lanes = Array.from({ length: LANES }, async () => {
+      for (const ids of batches) {
+        report({ direction: 'up', done, total });
+        await send(exchange, kind, await readPending(exchange, kind, ids));
+        done += ids.length;
+      }
+    });
+    await Promise.all(lanes).finally(() => Promise.allSettled(lanes));
   }
 }

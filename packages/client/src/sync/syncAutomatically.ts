@@ -26,7 +26,8 @@ export function syncAutomatically(
     clearTimeout(timer);
     timer = setTimeout(() => {
       editWaits = false;
-      if (sync.store.getState().online) void sync.syncNow();
+      // Also when the system says offline: it can be wrong about a server on the same network or machine.
+      void sync.syncNow();
     }, delayMs);
   }
 
