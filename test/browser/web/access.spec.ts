@@ -136,6 +136,11 @@ test('a gig can be prepared by keyboard alone', async ({ desk, page }) => {
   await keyboard.type('dav\nens\n');
   await expect(desk.order).toHaveText(['Ballast', 'Raffle', 'Davit', 'Ensign']);
 
+  await activate('Remove Davit');
+  await expect(desk.notices).toContainText('Removed “Davit”');
+  await keyboard.press('Control+z');
+  await expect(desk.order).toHaveCount(4);
+
   await activate(/^1 G Ballast/);
   await activate(/^Pick a key/);
   await activate(/^A \+2/);

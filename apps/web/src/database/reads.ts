@@ -1,5 +1,6 @@
 import type { Stored } from '@downstage/client/storage';
 import type { RecordKind } from '@downstage/core/records';
+import { requestEach } from './requestEach';
 import type { WholeTransaction } from './schema';
 
 type Reading = WholeTransaction<'readonly' | 'readwrite'>;
@@ -9,8 +10,7 @@ export async function readRecords<Kind extends RecordKind>(
   kind: Kind,
   ids: readonly string[] = [],
 ) {
-  const store = reading.objectStore<RecordKind>(kind);
-  const found = await Promise.all([...new Set(ids)].map((id) => store.get(id)));
+  const found = await requestEach(reading, kind, [...new Set(ids)], (store, id) => store.get(id));
   return found.filter((record) => record !== undefined) as Stored<Kind>[];
 }
 

@@ -11,7 +11,9 @@ import {
   type Written,
 } from '@downstage/client/storage';
 import { RECORD_KINDS } from '@downstage/core/records';
-import type { Database, WholeTransaction } from './schema';
+import type { StoreNames } from 'idb';
+import { requestEach } from './requestEach';
+import type { Database, LibrarySchema, WholeTransaction } from './schema';
 
 /** The work may await nothing but the transaction's own requests, or IndexedDB commits it early. */
 export async function atomically<Result>(
@@ -28,14 +30,19 @@ export async function atomically<Result>(
   return result;
 }
 
-async function writeSong(writing: WholeTransaction, song: Stored<'songs'>): Promise<StoredSummary> {
-  const { summary, searchText } = indexStoredSong(song);
+const putAll = (writing: WholeTransaction, name: StoreNames<LibrarySchema>, records: { id: string }[] = []) =>
+  requestEach(writing, name, records, (store, record) => store.put(record));
+
+async function writeSongs(writing: WholeTransaction, songs: Stored<'songs'>[]): Promise<StoredSummary[]> {
+  const indexed = songs.map(indexStoredSong);
+  const summaries = indexed.map(({ summary }) => summary);
+  const texts = indexed.map(({ summary, searchText }) => ({ id: summary.id, text: searchText }));
   await Promise.all([
-    writing.objectStore('songs').put(song),
-    writing.objectStore('songSummaries').put(summary),
-    writing.objectStore('songSearch').put({ id: song.id, text: searchText }),
+    putAll(writing, 'songs', songs),
+    putAll(writing, 'songSummaries', summaries),
+    putAll(writing, 'songSearch', texts),
   ]);
-  return summary;
+  return summaries;
 }
 
 const writeLink = (writing: WholeTransaction, link: AccountLink | null) =>
@@ -49,12 +56,11 @@ export async function write(
   const summaries: StoredSummary[] = [];
   // The page draws while each batch is being stored.
   for (const songs of inBatches(writes.songs ?? [], WRITE_BATCH)) {
-    summaries.push(...(await Promise.all(songs.map((song) => writeSong(writing, song)))));
+    summaries.push(...(await writeSongs(writing, songs)));
     onProgress?.(summaries.length);
   }
-  for (const kind of ['setlists', 'attachments'] as const) {
-    await Promise.all((writes[kind] ?? []).map(async (record) => writing.objectStore(kind).put(record)));
-  }
+  await putAll(writing, 'setlists', writes.setlists);
+  await putAll(writing, 'attachments', writes.attachments);
   if (writes.link !== undefined) await writeLink(writing, writes.link);
   return { ...writes, summaries };
 }
@@ -64,7 +70,8 @@ export async function relink(writing: WholeTransaction, link: AccountLink | null
     const store = writing.objectStore(name);
     for (const [first] of inBatches(await store.getAllKeys(), WRITE_BATCH)) {
       const records = await store.getAll(IDBKeyRange.lowerBound(first), WRITE_BATCH);
-      await Promise.all(records.map((record) => store.put({ ...record, ...PENDING })));
+      const pending = records.map((record) => ({ ...record, ...PENDING }));
+      await putAll(writing, name, pending);
     }
   }
   await writeLink(writing, link);

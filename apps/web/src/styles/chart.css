@@ -24,6 +24,14 @@
   break-inside: avoid;
 }
 
+/* A very long chart is laid out as it is scrolled to. */
+@media screen {
+  .card .chart-line:nth-child(n + 100) {
+    content-visibility: auto;
+    contain-intrinsic-height: auto 2.6em;
+  }
+}
+
 .chart-chorus {
   padding-inline-start: 0.7em;
   border-inline-start: 0.2em solid var(--accent);
@@ -41,9 +49,6 @@
 }
 
 .chart-segment {
-  display: flex;
-  flex-direction: column;
-  align-items: start;
   max-width: 100%;
   white-space: pre-wrap;
   break-inside: avoid;
@@ -51,10 +56,10 @@
   bdi {
     font-size: 0.88em;
   }
-  [dir='ltr'] > & bdi {
+  &[dir='ltr'] bdi {
     padding-right: 0.5em;
   }
-  [dir='rtl'] > & bdi {
+  &[dir='rtl'] bdi {
     padding-left: 0.5em;
   }
 }

@@ -79,7 +79,10 @@
     }
   }
   .banner {
+    position: sticky;
+    bottom: var(--gap-small);
     margin: var(--gap-small);
+    background: linear-gradient(var(--wash), var(--wash)) var(--card);
   }
 }
 

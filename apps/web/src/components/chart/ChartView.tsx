@@ -5,7 +5,9 @@ import {
   lineText,
   type Chart,
   type ChartLine,
+  type Direction,
   type LyricLine,
+  type Segment,
   type ShownFields,
 } from '@downstage/core/charts';
 import { clsx } from 'clsx';
@@ -14,22 +16,30 @@ import { memo } from 'react';
 /** A chord and its syllable are one box, and a word's boxes wrap together. */
 function SungLine({ line }: { line: LyricLine }) {
   const { direction, hasText, words } = groupWords(line);
+
+  const drawSegment = ({ above, isCue, text }: Segment, runs: Direction, key: number) => (
+    <span key={key} dir={runs} className="chart-segment">
+      {above !== null && (
+        <bdi data-testid="chord" className={isCue ? 'chart-cue' : 'chart-chord'}>
+          {above}
+        </bdi>
+      )}
+      {above !== null && hasText && '\n'}
+      {hasText && (text || ' ')}
+    </span>
+  );
+
   return (
     <div dir={direction} className="chart-row">
-      {words.map((word, index) => (
-        <span key={index} dir={word.direction} className="chart-row">
-          {word.segments.map(({ above, isCue, text }, position) => (
-            <span key={position} className="chart-segment">
-              {above !== null && (
-                <bdi data-testid="chord" className={isCue ? 'chart-cue' : 'chart-chord'}>
-                  {above}
-                </bdi>
-              )}
-              {hasText && <span>{text || ' '}</span>}
-            </span>
-          ))}
-        </span>
-      ))}
+      {words.map(({ direction: runs, segments }, index) =>
+        segments.length === 1 && segments[0] ? (
+          drawSegment(segments[0], runs, index)
+        ) : (
+          <span key={index} dir={runs} className="chart-row">
+            {segments.map((segment, position) => drawSegment(segment, runs, position))}
+          </span>
+        ),
+      )}
     </div>
   );
 }

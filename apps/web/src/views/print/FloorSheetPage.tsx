@@ -48,6 +48,7 @@ function SetSheets({ setlist, plan }: PlannedSetlist) {
         subtitle={gigLabel(setlist)}
         corner={corner}
         layouts={FLOOR_LAYOUTS}
+        source={plan}
       >
         <ol className="floor-songs">
           {songs.map((entry) => (

@@ -9,11 +9,20 @@ export interface Layout {
   columns?: number;
 }
 
+/** Pages that a layout may be expected to take and still be worth trying: smaller type also wraps less. */
+const WORTH_TRYING = 1.1;
+
 function fitToPage(content: HTMLElement, layouts: Layout[]) {
-  for (const { typeSize, columns = 'auto' } of layouts) {
+  let pagesPerSize = 0;
+  for (const layout of layouts) {
+    const { typeSize, columns } = layout;
+    const size = typeSize / (columns ?? 1);
+    if (pagesPerSize * size > WORTH_TRYING && layout !== layouts.at(-1)) continue;
     content.style.setProperty('--type-size', `${typeSize}cqw`);
-    content.style.setProperty('--columns', String(columns));
-    if (content.offsetHeight <= content.offsetWidth * PAGE_SHAPE) return;
+    content.style.setProperty('--columns', String(columns ?? 'auto'));
+    const pages = content.offsetHeight / (content.offsetWidth * PAGE_SHAPE);
+    if (pages <= 1) return;
+    pagesPerSize = pages / size;
   }
 }
 
@@ -24,13 +33,18 @@ interface SheetProps {
   corner: ReactNode;
   /** The first that keeps the sheet on one page is used, or else the last. */
   layouts: Layout[];
+  /** What the children are drawn from. Fitting is slow, so it is repeated only when this changes. */
+  source: object;
   children: ReactNode;
 }
 
 /** Starts a new page of a printout. */
-export function Sheet({ title, subtitle, corner, layouts, children }: SheetProps) {
+export function Sheet({ title, subtitle, corner, layouts, source, children }: SheetProps) {
   const content = useRef<HTMLDivElement>(null);
-  useLayoutEffect(() => fitToPage(content.current as HTMLElement, layouts));
+  useLayoutEffect(
+    () => fitToPage(content.current as HTMLElement, layouts),
+    [title, subtitle, layouts, source],
+  );
   return (
     <article className="sheet">
       <div ref={content}>

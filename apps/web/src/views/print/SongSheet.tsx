@@ -26,6 +26,7 @@ function LoadedSheet({ entry, song }: { entry: PlannedSong; song: Song }) {
       subtitle={dotted(song.artist, tempoLabel(song), durationLabel(song), entry.item.note)}
       corner={<strong>{playedKey(entry)}</strong>}
       layouts={hasTab ? ONE_COLUMN_LAYOUTS : CHART_LAYOUTS}
+      source={chart}
     >
       {content()}
     </Sheet>

@@ -14,6 +14,7 @@ function Songbook({ setlist, plan }: PlannedSetlist) {
         subtitle={gigLabel(setlist)}
         corner={<p>{totalsLabel(plan.totals)}</p>}
         layouts={ONE_COLUMN_LAYOUTS}
+        source={plan}
       >
         {plan.sets.map((set) => (
           <section key={set.number} className="contents">
