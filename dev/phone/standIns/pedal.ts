@@ -14,6 +14,8 @@ export const pedal: Pedal = {
       if (!key || document.activeElement?.matches(':read-write')) return;
       event.preventDefault();
       event.stopPropagation();
+      // Otherwise the browser rings the last button tapped, as a phone would not.
+      (event.target as HTMLElement).blur?.();
       if (event.type === 'keydown') listener({ key, repeat: event.repeat, atMs: event.timeStamp });
     }
 

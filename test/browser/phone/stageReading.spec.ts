@@ -107,7 +107,7 @@ test('zooming, transposing and rotating keep the line being read at the top', as
 });
 
 test('auto-scroll pauses on touch, carries on from a drag, and stops at the end', async ({ phone }) => {
-  const stage = await OnStage.start(phone, gigOf([{ ...SONGS[0], scrollSpeed: 5 }, SONGS[1]]));
+  const stage = await OnStage.start(phone, gigOf([numberedSong('One', 24, { scrollSpeed: 5 }), SONGS[1]]));
   await phone.tap('Start auto-scroll');
   await expect.poll(stage.offset).toBeGreaterThan(20);
   await phone.page.touchscreen.tap(200, 350);
@@ -138,7 +138,7 @@ for (const [scrollSpeed, zoomScale] of [
     const stage = await OnStage.start(phone, gigOf([{ ...SONGS[0], scrollSpeed, zoomScale }]));
     await clock.pauseAt(Date.now() + 60_000);
     await phone.pedal('Space');
-    for (let quarters = 0; quarters < 40; quarters++) await clock.runFor(250);
+    await clock.runFor(10_000);
     const expected = 10 * scrollSpeed * LINE_HEIGHT * zoomScale;
     expect(Math.abs((await stage.offset()) - expected)).toBeLessThanOrEqual(1 + expected * 0.01);
   });

@@ -32,7 +32,7 @@ export function useLeaving() {
     void questions
       .ask({
         title: 'Leave the stage?',
-        message: 'To change song, swipe from further inside the screen.',
+        message: 'If you meant to change song, start your swipe away from the edge.',
         answers: [{ label: 'Leave', value: true }],
         cancelLabel: 'Keep playing',
       })

@@ -2,7 +2,7 @@ import { drawnPages, shownPage, type StagePage } from '@downstage/core/stage';
 import { memo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import type { ChartReader } from '../reading/useChartReading';
 import { useStageState } from '../StageContext';
@@ -38,7 +38,9 @@ function PageFrame({ pageId, children }: { pageId: string; children: ReactNode }
 const Slot = memo(function Slot(props: RowProps & { slot: number; page: StagePage; next?: StagePage }) {
   const { slot, slotInView, page, next, reader } = props;
   const { width } = useWindowDimensions();
-  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: (slot - slotInView.get()) * width }] }));
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: clamp(slot - slotInView.get(), -1, 1) * width }],
+  }));
 
   function drawPage() {
     if (page.type === 'break') return <BreakCard page={page} next={next} />;

@@ -3,8 +3,7 @@ import { useFrameCallback, useSharedValue, type FrameInfo } from 'react-native-r
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Scroller } from './useScroller';
 
-/** Further than this from where it was sent, the view was moved by something else, such as a fling or a wheel. */
-const STRAYED_BY = 48;
+const ROUNDING = 1;
 /** No frames come while the app is in the background, and the words must not leap on its return. */
 const LONGEST_FRAME_MS = 1000;
 
@@ -20,6 +19,7 @@ export function useAutoScroll(
   { actual, driven, isGliding, end }: Scroller,
   { isScrolling, rate, onEnd }: AutoScroll,
 ) {
+  const lastSeen = useSharedValue(0);
   const sharedRate = useSharedValue(rate);
   useEffect(() => sharedRate.set(rate), [sharedRate, rate]);
 
@@ -27,14 +27,19 @@ export function useAutoScroll(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
       if (isGliding.get()) return;
-      const tolerance = timeSincePreviousFrame === null ? 1 : STRAYED_BY;
-      const from = Math.abs(actual.get() - driven.get()) > tolerance ? actual.get() : driven.get();
+      // The view may trail where it was sent. Anywhere else, a finger or a wheel has put it there.
+      const seen = actual.get();
+      const earliest = timeSincePreviousFrame === null ? driven.get() : lastSeen.get();
+      const wasMoved = seen < earliest - ROUNDING || seen > driven.get() + ROUNDING;
+      lastSeen.set(seen);
+
+      const from = wasMoved ? seen : driven.get();
       const to = from + (sharedRate.get() * Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS)) / 1000;
       const { offset, isFinal } = end.get();
       driven.set(Math.min(to, offset));
       if (to >= offset && isFinal) scheduleOnRN(onEnd);
     },
-    [actual, driven, isGliding, end, sharedRate, onEnd],
+    [actual, driven, isGliding, end, lastSeen, sharedRate, onEnd],
   );
 
   const frames = useFrameCallback(advance, false);
