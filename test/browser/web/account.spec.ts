@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, SAMPLE_PDF, SMALL_GIG, test } from './support';
+import { expect, generateSongs, SAMPLE_PDF, SMALL_GIG, test } from './support';
 
 /** Everything that the site keeps in this browser, as one text. */
 const storedText = (page) =>
@@ -86,8 +86,8 @@ test('when the server ends the sign-in, the library and the text being typed sta
   website,
   request,
 }) => {
-  const account = await desk.start(SMALL_GIG);
-  await desk.click('Anchor', 'Edit');
+  const account = await desk.start({ songs: [...SMALL_GIG.songs, ...generateSongs(100)] });
+  await desk.open(`${desk.pathOf('Anchor')}/edit`);
   await desk.fill({ Lyrics: 'half a verse' });
   const newPassword = 'changed on the phone';
   await request.post(`${website.url}/auth/password`, {

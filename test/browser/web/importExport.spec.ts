@@ -1,18 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, fileOf, SAMPLE_PDF, SMALL_GIG, test } from './support';
 
-async function drop(page, files) {
-  const dataTransfer = await page.evaluateHandle(
-    (dropped) => {
-      const transfer = new DataTransfer();
-      for (const { name, bytes } of dropped) transfer.items.add(new File([new Uint8Array(bytes)], name));
-      return transfer;
-    },
-    files.map(({ name, buffer }) => ({ name, bytes: [...buffer] })),
-  );
-  await page.getByText('Drop files here').dispatchEvent('drop', { dataTransfer });
-}
-
 test('a spreadsheet is mapped and previewed before it is imported', async ({ desk, page }) => {
   await desk.start();
   await desk.click('Import');
@@ -38,7 +26,7 @@ test('charts and PDFs can be dropped together, and a file of another kind is nam
 }) => {
   await desk.start();
   await desk.click('Import');
-  await drop(page, [
+  await desk.dropFiles('Drop files here', [
     fileOf('tide.cho', '{title: Low Tide}\n[G]Out it goes'),
     SAMPLE_PDF,
     fileOf('list.xlsx', 'PK'),

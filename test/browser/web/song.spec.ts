@@ -17,8 +17,9 @@ test('transposing, the key picker and the capo change the chart and leave the te
   await expect(page.getByTestId('chart')).toContainText('Capo 1, A shapes');
   await desk.field('Chords').click();
   await expect(desk.chords).toHaveCount(0);
-  await desk.click('Edit');
-  await expect(desk.field('Lyrics')).toHaveValue('[G]Words of [C]Anchor');
+  await desk.click('More', 'Copy lyrics');
+  await expect(desk.notices).toContainText('Lyrics copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('[G]Words of [C]Anchor');
 });
 
 test('a song without a key is asked for it before one is picked', async ({ desk }) => {
@@ -56,4 +57,6 @@ test('the MP3 and the PDF are fetched when the song is opened', async ({ desk, p
   await desk.field('PDF').check();
   await desk.click('Next page');
   await expect(page.getByRole('img', { name: 'PDF page 2' })).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent('download'), desk.click('Download')]);
+  expect(download.suggestedFilename()).toBe(SAMPLE_PDF.name);
 });

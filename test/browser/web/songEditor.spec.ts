@@ -73,7 +73,7 @@ test('a file is checked, attached and uploaded', async ({ desk, page }) => {
   await desk.start();
   await desk.click('Add song');
   await desk.fill({ Title: 'Lead Sheet' });
-  await desk.pickFiles('Choose MP3', [fileOf('notes.mp3', 'only text in here')]);
+  await desk.dropFiles('Attach MP3', [fileOf('notes.mp3', 'only text in here')]);
   await expect(page.getByRole('alert')).toContainText('MP3');
 
   await desk.pickFiles('Choose PDF', [SAMPLE_PDF]);
@@ -85,4 +85,18 @@ test('a file is checked, attached and uploaded', async ({ desk, page }) => {
 
   await desk.click('Remove PDF', 'Save');
   await expect(page.getByText('No lyrics yet')).toBeVisible();
+});
+
+test('the preview offers a lyrics search while empty, and then scrolls with the text', async ({
+  desk,
+  page,
+}) => {
+  await desk.start();
+  await desk.click('Add song');
+  await desk.fill({ Title: 'River Road' });
+  await expect(desk.control('Search lyrics')).toHaveAttribute('href', /River%20Road%20lyrics$/);
+
+  await desk.fill({ Lyrics: `${'la la la\n'.repeat(80)}the last line` });
+  await page.keyboard.press('Control+End');
+  await expect(page.getByTestId('chart-line').last()).toBeInViewport();
 });

@@ -47,6 +47,10 @@ test('a long library draws only the rows in view, and the keyboard reaches its e
   await expect(desk.heading).toHaveText(title);
   await page.goBack();
   await expect(lastSong).toBeInViewport();
+
+  await desk.fill({ 'Jump to a song or setlist': 'the' });
+  await page.getByRole('option', { name: /^Show all/ }).click();
+  await expect(desk.field(SEARCH)).toHaveValue('the');
 });
 
 test('several songs can be added to a setlist, deleted and restored', async ({ desk }) => {

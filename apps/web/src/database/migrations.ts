@@ -6,14 +6,12 @@ type Migration = (database: Database, upgrading: WholeTransaction<'versionchange
 /** Migration N is entry N - 1, and leaves the store in format N. Add new ones at the end and never edit old ones. */
 const MIGRATIONS: Migration[] = [
   (database) => {
-    for (const kind of ['songs', 'setlists', 'attachments'] as const) {
+    for (const kind of ['setlists', 'attachments'] as const) {
       database.createObjectStore(kind, { keyPath: 'id' }).createIndex('bySyncState', 'syncState');
     }
-    database
-      .createObjectStore('songSummaries', { keyPath: 'id' })
-      .createIndex('byTitle', ['foldedTitle', 'id']);
-    database.createObjectStore('songSearch', { keyPath: 'id' });
-    database.createObjectStore('account');
+    for (const name of ['shelves', 'songs', 'songSummaries', 'songSearch', 'account'] as const) {
+      database.createObjectStore(name);
+    }
   },
 ];
 

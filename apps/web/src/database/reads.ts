@@ -1,23 +1,24 @@
 import type { Stored } from '@downstage/client/storage';
+import { byTitle } from '@downstage/core/library';
 import type { RecordKind } from '@downstage/core/records';
-import { requestEach } from './requestEach';
-import type { WholeTransaction } from './schema';
+import type { LooseKind, Reading } from './schema';
+import { readSongs } from './shelves';
 
-type Reading = WholeTransaction<'readonly' | 'readwrite'>;
-
-export async function readRecords<Kind extends RecordKind>(
-  reading: Reading,
-  kind: Kind,
-  ids: readonly string[] = [],
-) {
-  const found = await requestEach(reading, kind, [...new Set(ids)], (store, id) => store.get(id));
-  return found.filter((record) => record !== undefined) as Stored<Kind>[];
+async function readLoose(reading: Reading, kind: LooseKind, ids: readonly string[] = []) {
+  const found = await Promise.all([...new Set(ids)].map((id) => reading.objectStore(kind).get(id)));
+  return found.filter((record) => record !== undefined);
 }
 
+export const readRecords = <Kind extends RecordKind>(reading: Reading, kind: Kind, ids?: readonly string[]) =>
+  (kind === 'songs' ? readSongs(reading, ids) : readLoose(reading, kind, ids)) as Promise<Stored<Kind>[]>;
+
+export const readSummaries = async (reading: Reading) =>
+  (await reading.objectStore('songSummaries').getAll()).flat().sort(byTitle);
+
 export async function readPendingIds(reading: Reading) {
-  const pending = (kind: RecordKind) => reading.objectStore(kind).index('bySyncState').getAllKeys('pending');
+  const pending = (kind: LooseKind) => reading.objectStore(kind).index('bySyncState').getAllKeys('pending');
   return {
-    songs: await pending('songs'),
+    songs: (await reading.objectStore('shelves').getAll()).flatMap(({ pendingIds }) => pendingIds),
     setlists: await pending('setlists'),
     attachments: await pending('attachments'),
   };

@@ -128,6 +128,11 @@
   columns: var(--columns);
   column-gap: 2cqw;
   font-size: var(--type-size);
+  line-height: 1.2;
+
+  .chart-tab {
+    column-span: all;
+  }
 }
 
 .printed-pdf canvas {

@@ -16,7 +16,7 @@
   padding: var(--gap-medium) var(--gap-tight);
   background: var(--canvas);
 
-  > a {
+  > .plain {
     margin-left: auto;
   }
   .banner {

@@ -96,6 +96,18 @@ export class Desk {
     await chooser.setFiles(files);
   }
 
+  async dropFiles(ontoText: string, files: TestFile[]) {
+    const dataTransfer = await this.page.evaluateHandle(
+      (dropped) => {
+        const transfer = new DataTransfer();
+        for (const { name, bytes } of dropped) transfer.items.add(new File([new Uint8Array(bytes)], name));
+        return transfer;
+      },
+      files.map(({ name, buffer }) => ({ name, bytes: [...buffer] })),
+    );
+    await this.page.getByText(ontoText).dispatchEvent('drop', { dataTransfer });
+  }
+
   /** Drags with the mouse, and lets go once `arrived` has seen the page follow. */
   async drag(from: Locator, to: Locator, arrived: () => Promise<unknown>) {
     await from.hover();

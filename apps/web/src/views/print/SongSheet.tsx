@@ -5,14 +5,13 @@ import { playedKey, type PlannedSong } from '@downstage/core/setlists';
 import { durationLabel, tempoLabel } from '@downstage/core/songs';
 import { dotted } from '@downstage/core/text';
 import { ChartView } from '../../components/chart/ChartView';
-import { CHART_LAYOUTS, ONE_COLUMN_LAYOUTS } from './layouts';
+import { CHART_LAYOUTS } from './layouts';
 import { usePreparing } from './preparing';
 import { PrintedPdf } from './PrintedPdf';
 import { Sheet } from './Sheet';
 
 function LoadedSheet({ entry, song }: { entry: PlannedSong; song: Song }) {
   const chart = useChart(song, entry.item);
-  const hasTab = chart.lines.some(({ kind }) => kind === 'tab');
 
   function content() {
     if (entry.song.hasLyrics) return <ChartView chart={chart} song={song} />;
@@ -25,7 +24,7 @@ function LoadedSheet({ entry, song }: { entry: PlannedSong; song: Song }) {
       title={`${entry.number}. ${song.title}`}
       subtitle={dotted(song.artist, tempoLabel(song), durationLabel(song), entry.item.note)}
       corner={<strong>{playedKey(entry)}</strong>}
-      layouts={hasTab ? ONE_COLUMN_LAYOUTS : CHART_LAYOUTS}
+      layouts={CHART_LAYOUTS}
       source={chart}
     >
       {content()}

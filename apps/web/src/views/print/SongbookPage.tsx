@@ -1,7 +1,7 @@
 import type { PlannedSetlist } from '@downstage/client/setlists';
 import { gigLabel, playedKey, setName, totalsLabel } from '@downstage/core/setlists';
 import { ChordsSwitch } from '../../components/chart/ChordsSwitch';
-import { ONE_COLUMN_LAYOUTS } from './layouts';
+import { CONTENTS_LAYOUTS } from './layouts';
 import { PrintPage } from './PrintPage';
 import { Sheet } from './Sheet';
 import { SongSheet } from './SongSheet';
@@ -13,7 +13,7 @@ function Songbook({ setlist, plan }: PlannedSetlist) {
         title={setlist.name}
         subtitle={gigLabel(setlist)}
         corner={<p>{totalsLabel(plan.totals)}</p>}
-        layouts={ONE_COLUMN_LAYOUTS}
+        layouts={CONTENTS_LAYOUTS}
         source={plan}
       >
         {plan.sets.map((set) => (

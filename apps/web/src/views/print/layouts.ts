@@ -9,5 +9,5 @@ const ONE_COLUMN = sized([2.8, 2.5, 2.3, 2.15, 2]);
 /** What cannot be kept to one page runs over at a size that is easy to read. */
 const RUNNING_OVER = sized([2.3]);
 
-export const ONE_COLUMN_LAYOUTS = [...ONE_COLUMN, ...RUNNING_OVER];
+export const CONTENTS_LAYOUTS = [...ONE_COLUMN, ...RUNNING_OVER];
 export const CHART_LAYOUTS = [...ONE_COLUMN, ...sized([1.85], 2), ...RUNNING_OVER];

@@ -13,14 +13,11 @@ function typeInto(area: HTMLTextAreaElement, text: string) {
 
 interface LyricsFieldProps {
   editor: SongEditor;
-  /** Told how far down the text is scrolled, from 0 to 1. */
-  onScroll: (fraction: number) => void;
+  /** Told how far down the text the user has scrolled or put the cursor, from 0 to 1. */
+  onMove: (place: number) => void;
 }
 
-export function LyricsField({
-  editor: { texts, errors, setLyrics, conversion },
-  onScroll,
-}: LyricsFieldProps) {
+export function LyricsField({ editor: { texts, errors, setLyrics, conversion }, onMove }: LyricsFieldProps) {
   const ref = useRef<HTMLTextAreaElement>(null);
 
   function insert(tag: EditorTag) {
@@ -47,8 +44,9 @@ export function LyricsField({
       error={errors.lyrics}
       onChangeText={setLyrics}
       onScroll={({ currentTarget: area }) =>
-        onScroll(area.scrollTop / (area.scrollHeight - area.clientHeight))
+        onMove(area.scrollTop / (area.scrollHeight - area.clientHeight || 1))
       }
+      onSelect={({ currentTarget: area }) => onMove(area.selectionEnd / (area.value.length || 1))}
       leading={
         <div role="group" aria-label="Tags" className="tag-toolbar">
           {EDITOR_TAGS.map((tag) => (

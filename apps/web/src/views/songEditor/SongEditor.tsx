@@ -3,7 +3,7 @@ import { useSongEditor } from '@downstage/client/songs';
 import { lyricsSearchUrl } from '@downstage/core/lyricsSearch';
 import type { Song } from '@downstage/core/records';
 import { Globe } from 'lucide-react';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Banner, Button, Field, Form, LinkButton, TextArea } from '../../components/ui';
 import { shortcutLabel, useShortcut } from '../../hooks/useShortcut';
 import { AttachmentRows } from './AttachmentRows';
@@ -15,16 +15,11 @@ export function SongEditor({ song }: { song: Song | null }) {
   const editor = useSongEditor(song);
   const { close, saveAndLeave, saveAndStay } = useEditorExits(editor);
   const { opened, texts } = editor;
+  const [place, setPlace] = useState(0);
   const searchUrl = lyricsSearchUrl(texts.title, texts.artist);
   // The shortcut submits the form too, so that a refused field gets the focus either way.
   const shortcut = useRef<HTMLButtonElement>(null);
   useShortcut('S', () => shortcut.current?.click());
-
-  const preview = useRef<HTMLElement>(null);
-  function scrollPreview(fraction: number) {
-    const pane = preview.current;
-    pane?.scrollTo({ top: fraction * (pane.scrollHeight - pane.clientHeight) });
-  }
 
   return (
     <Form
@@ -54,8 +49,8 @@ export function SongEditor({ song }: { song: Song | null }) {
         <Field label="Duration" placeholder="mm:ss" {...fieldProps(editor, 'durationSec')} />
       </div>
       <div className="halves">
-        <LyricsField editor={editor} onScroll={scrollPreview} />
-        <Preview ref={preview} texts={texts}>
+        <LyricsField editor={editor} onMove={setPlace} />
+        <Preview place={place} texts={texts}>
           {searchUrl && (
             <LinkButton to={searchUrl} target="_blank" rel="noreferrer" icon={Globe}>
               Search lyrics

@@ -45,7 +45,7 @@ export function useEditorExits(editor: SongEditor) {
       const to = songEditorPath(songId);
       if (to === location.pathname) return;
       // The new address must find its song at once, or the editor would be mounted anew.
-      await library.openSongs([songId]);
+      await library.openSong(songId);
       await navigate(to, { replace: true, preventScrollReset: true, state: { sitting } });
     },
   };

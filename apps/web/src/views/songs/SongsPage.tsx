@@ -16,7 +16,7 @@ function SearchableSongs() {
   const search = useSongSearch(view.query, view.sort, view.descending);
   const selection = useSelection(search.ids);
   return (
-    <div>
+    <div aria-busy={!search.settled}>
       <div className="table-tools">
         <SearchField
           label="Search titles, artists and lyrics"
