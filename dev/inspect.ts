@@ -1,4 +1,5 @@
-import { createSlicer, readSources } from '@downstage/client/importing';
+import { readSources } from '@downstage/client/importing';
+import { createSlicer } from '@downstage/client/storage';
 import { chartContents, readChart, suggestKey, type ChartOptions } from '@downstage/core/charts';
 import { NO_TRANSPOSITION, parseKey, pickKey } from '@downstage/core/chords';
 import { planImport, type ImportedSong, type Remark } from '@downstage/core/importing';

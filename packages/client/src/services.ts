@@ -52,6 +52,13 @@ export interface FileStore {
   download: (transfer: Transfer) => Promise<{ status: number }>;
 }
 
+export interface HttpRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+}
+
 /** All that the shared stores need from the place where they run. */
 export interface ClientServices {
   openStorage: () => Promise<LibraryStorage>;
@@ -59,7 +66,7 @@ export interface ClientServices {
   keychain: Keychain;
   network: Network;
   files: FileStore;
-  fetch: (url: string, request: RequestInit) => Promise<Response>;
+  fetch: (url: string, request: HttpRequest) => Promise<Pick<Response, 'ok' | 'status' | 'text'>>;
   /** The API's address unless the user names another, and whether plain http is allowed. */
   server: { defaultUrl: string; allowsHttp: boolean };
   /** A random UUID. */

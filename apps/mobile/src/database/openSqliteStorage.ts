@@ -1,7 +1,13 @@
-import { byId, createQueue, type LibraryStorage } from '@downstage/client/storage';
+import {
+  asWritten,
+  byId,
+  createLyricSearch,
+  createQueue,
+  type LibraryStorage,
+} from '@downstage/client/storage';
 import type { SqlDriver } from './driver';
 import { migrate } from './migrations';
-import { readAll, readLink, readPendingIds, readRecords, readSongsContaining, readSummaries } from './reads';
+import { readAll, readLink, readPendingIds, readRecords, readSearchEntries, readSummaries } from './reads';
 import { inTransaction } from './transaction';
 import { relink, wipe, write } from './writes';
 
@@ -13,8 +19,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   // Android has no folder for temporary files.
   'temp_store = MEMORY',
-  // 32 MB, so that searching 10,000 songs reads nothing from disk.
-  'cache_size = -32768',
+  // 16 MB, which holds the indexes and summaries of 10,000 songs.
+  'cache_size = -16384',
 ];
 
 export async function openSqliteStorage(sql: SqlDriver): Promise<LibraryStorage> {
@@ -24,12 +30,13 @@ export async function openSqliteStorage(sql: SqlDriver): Promise<LibraryStorage>
   // Reads queue too: on one connection they would otherwise see a transaction's unfinished writes.
   const inTurn = createQueue();
   const atomically = <Result>(work: () => Promise<Result>) => inTurn(() => inTransaction(sql, work));
+  const search = createLyricSearch(() => inTurn(() => readSearchEntries(sql)));
 
   return {
     records: (kind, ids) => inTurn(() => readRecords(sql, kind, ids)),
     all: (kind) => inTurn(() => readAll(sql, kind)),
     summaries: (limit, after) => inTurn(() => readSummaries(sql, limit, after)),
-    songsContaining: (foldedText) => inTurn(() => readSongsContaining(sql, foldedText)),
+    songsContaining: search.songsContaining,
     link: () => inTurn(() => readLink(sql)),
     pendingIds: () =>
       inTurn(async () => ({
@@ -37,16 +44,19 @@ export async function openSqliteStorage(sql: SqlDriver): Promise<LibraryStorage>
         setlists: await readPendingIds(sql, 'setlists'),
         attachments: await readPendingIds(sql, 'attachments'),
       })),
-    transact: ({ read = {}, decide, onProgress }) =>
-      atomically(async () => {
+    async transact({ read = {}, decide, onProgress }) {
+      const { writes, indexed } = await atomically(async () => {
         const found = {
           songs: byId(await readRecords(sql, 'songs', read.songs)),
           setlists: byId(await readRecords(sql, 'setlists', read.setlists)),
           attachments: byId(await readRecords(sql, 'attachments', read.attachments)),
         };
         return write(sql, decide(found, await readLink(sql)), onProgress);
-      }),
+      });
+      search.noteChanged(indexed);
+      return asWritten(writes, indexed);
+    },
     relink: (link) => atomically(() => relink(sql, link)),
-    wipe: () => atomically(() => wipe(sql)),
+    wipe: () => atomically(() => wipe(sql)).then(() => search.noteChanged('unknown')),
   };
 }

@@ -1,4 +1,4 @@
-import type { AccountLink, Stored, StoredSummary } from '@downstage/client/storage';
+import type { AccountLink, SearchEntry, Stored, StoredSummary } from '@downstage/client/storage';
 import type { SongSummary } from '@downstage/core/library';
 import type { RecordKind } from '@downstage/core/records';
 import type { SqlDriver, SqlValue } from './driver';
@@ -29,11 +29,17 @@ export const readSummaries = (sql: SqlDriver, limit: number, after?: SongSummary
     [after?.foldedTitle ?? '', after?.id ?? '', limit],
   );
 
-// Folded text has no punctuation, so it cannot hold one of GLOB's wildcards.
-export const readSongsContaining = (sql: SqlDriver, foldedText: string) =>
-  jsonList<string>(sql, 'SELECT json_quote(id) AS record FROM song_search WHERE folded_lyrics GLOB ?', [
-    `*${foldedText}*`,
-  ]);
+const SEARCH_PAGE = 1000;
+
+export async function readSearchEntries(sql: SqlDriver): Promise<SearchEntry[]> {
+  const query =
+    'SELECT json_array(id, folded_lyrics) AS record FROM song_search ORDER BY rowid LIMIT ? OFFSET ?';
+  const entries: SearchEntry[] = [];
+  for (let offset = 0; entries.length === offset; offset += SEARCH_PAGE) {
+    entries.push(...(await jsonList<SearchEntry>(sql, query, [SEARCH_PAGE, offset])));
+  }
+  return entries;
+}
 
 export const readPendingIds = (sql: SqlDriver, kind: RecordKind) =>
   jsonList<string>(sql, 'SELECT json_quote(id) AS record FROM pending WHERE kind = ?', [kind]);

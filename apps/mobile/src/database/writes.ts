@@ -1,16 +1,17 @@
 import {
   inBatches,
   indexStoredSong,
-  WRITE_BATCH,
   type AccountLink,
+  type IndexedSong,
   type Stored,
-  type StoredSummary,
   type Transaction,
   type Writes,
-  type Written,
 } from '@downstage/client/storage';
 import { RECORD_KINDS, type RecordKind } from '@downstage/core/records';
 import type { SqlDriver, SqlValue } from './driver';
+
+/** The screen draws between two batches. */
+const WRITE_BATCH = 100;
 
 function replaceRows(sql: SqlDriver, table: string, rows: SqlValue[][]) {
   const placeholders = rows.map((row) => `(${row.map(() => '?').join()})`).join();
@@ -39,43 +40,38 @@ async function writeRecords(sql: SqlDriver, kind: RecordKind, records: Stored<Re
   }
 }
 
-async function writeSongs(sql: SqlDriver, songs: Stored<'songs'>[]): Promise<StoredSummary[]> {
+async function writeSongs(sql: SqlDriver, songs: Stored<'songs'>[]): Promise<IndexedSong[]> {
   // SQLite stores the records on its own thread while this one indexes them.
   const index = async () => songs.map(indexStoredSong);
   const [, indexed] = await Promise.all([writeRecords(sql, 'songs', songs), index()]);
-  const summaries = indexed.map(({ summary }) => summary);
   await replaceRows(
     sql,
     'song_summaries',
-    summaries.map((one) => [one.id, one.foldedTitle, JSON.stringify(one)]),
+    indexed.map(({ summary }) => [summary.id, summary.foldedTitle, JSON.stringify(summary)]),
   );
   await replaceRows(
     sql,
     'song_search',
     indexed.map(({ summary, searchText }) => [summary.id, searchText]),
   );
-  return summaries;
+  return indexed;
 }
 
 const writeLink = (sql: SqlDriver, link: AccountLink | null) =>
   replaceRows(sql, 'account_link', [[1, JSON.stringify(link)]]);
 
-export async function write(
-  sql: SqlDriver,
-  writes: Writes,
-  onProgress: Transaction['onProgress'],
-): Promise<Written> {
-  const summaries: StoredSummary[] = [];
+export async function write(sql: SqlDriver, writes: Writes, onProgress: Transaction['onProgress']) {
+  const indexed: IndexedSong[] = [];
   for (const songs of inBatches(writes.songs ?? [], WRITE_BATCH)) {
-    summaries.push(...(await writeSongs(sql, songs)));
-    onProgress?.(summaries.length);
+    indexed.push(...(await writeSongs(sql, songs)));
+    onProgress?.(indexed.length);
   }
   for (const kind of ['setlists', 'attachments'] as const) {
     const records: Stored<RecordKind>[] = writes[kind] ?? [];
     for (const batch of inBatches(records, WRITE_BATCH)) await writeRecords(sql, kind, batch);
   }
   if (writes.link !== undefined) await writeLink(sql, writes.link);
-  return { ...writes, summaries };
+  return { writes, indexed };
 }
 
 export async function relink(sql: SqlDriver, link: AccountLink | null) {

@@ -24,7 +24,8 @@ export const device: DeviceServices = {
   keychain,
   network,
   files: fileStore,
-  fetch: (url, request) => fetch(url, request),
+  // React Native's types and Node's each declare an AbortSignal. At run time there is one.
+  fetch: (url, request) => fetch(url, request as RequestInit),
   server: { defaultUrl: __DEV__ ? serverUrl.debug : serverUrl.release, allowsHttp: __DEV__ },
   newId,
   now: Date.now,

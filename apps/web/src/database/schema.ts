@@ -1,4 +1,4 @@
-import type { AccountLink, Stored, StoredSummary } from '@downstage/client/storage';
+import type { AccountLink, StoredSummary, SyncMark } from '@downstage/client/storage';
 import type { DBSchema, IDBPDatabase, IDBPTransaction, StoreNames } from 'idb';
 
 /** Kept one to a value. Songs are too many for that: see `shelves.ts`. */
@@ -7,7 +7,7 @@ export type LooseKind = (typeof LOOSE_KINDS)[number];
 
 type LooseStores = Record<
   LooseKind,
-  { key: string; value: Stored<LooseKind>; indexes: { bySyncState: string } }
+  { key: string; value: { id: string } & SyncMark; indexes: { bySyncState: string } }
 >;
 
 export interface LibrarySchema extends DBSchema, LooseStores {

@@ -1,6 +1,6 @@
 import { PENDING } from '@downstage/client/library';
-import type { AccountLink, Stored, Transaction, Writes } from '@downstage/client/storage';
-import { LOOSE_KINDS, type Database, type LooseKind, type Writing } from './schema';
+import type { AccountLink, Transaction, Writes } from '@downstage/client/storage';
+import { LOOSE_KINDS, type Database, type LibrarySchema, type LooseKind, type Writing } from './schema';
 import { readShelf, writeShelf, writeSongs } from './shelves';
 
 /** The work may await nothing but the transaction's own requests, or IndexedDB commits it early. */
@@ -15,7 +15,7 @@ export async function atomically<Result>(database: Database, work: (writing: Wri
   return result;
 }
 
-const writeLoose = (writing: Writing, kind: LooseKind, records: Stored<LooseKind>[] = []) =>
+const writeLoose = (writing: Writing, kind: LooseKind, records: LibrarySchema[LooseKind]['value'][] = []) =>
   Promise.all(records.map(async (record) => writing.objectStore(kind).put(record)));
 
 const writeLink = (writing: Writing, link: AccountLink | null) =>

@@ -1,9 +1,8 @@
 import { writeExport, type ExportFile, type ExportFormat } from '@downstage/core/exporting';
 import type { Song } from '@downstage/core/records';
 import { localDay } from '@downstage/core/time';
-import { createSlicer } from '../importing/slices';
+import { byId, createSlicer, inBatches } from '../storage';
 import type { Library } from '../library';
-import { byId, inBatches } from '../storage';
 
 const READ_BATCH = 500;
 

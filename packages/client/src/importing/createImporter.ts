@@ -14,7 +14,7 @@ import type { Client } from '../openClient';
 import type { PickedFile } from '../services';
 import { readSources } from './readSources';
 import { savePlan } from './savePlan';
-import { createSlicer, type RunInSlices } from './slices';
+import { createSlicer, type RunInSlices } from '../storage';
 
 export interface ImportState {
   /** Null while no import is open. */

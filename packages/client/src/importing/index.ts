@@ -1,3 +1,2 @@
 export * from './hooks';
 export { readSources } from './readSources';
-export { createSlicer } from './slices';

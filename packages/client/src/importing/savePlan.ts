@@ -10,8 +10,7 @@ import type { SongFields } from '@downstage/core/records';
 import { editedRecords, newRecord, type Library } from '../library';
 import type { Client } from '../openClient';
 import type { PickedFile } from '../services';
-import { byId, type Stored } from '../storage';
-import { createSlicer } from './slices';
+import { byId, createSlicer, type Stored } from '../storage';
 
 interface Change {
   id: string;

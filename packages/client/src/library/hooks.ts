@@ -17,7 +17,7 @@ export function useSong(id: string) {
   const wanted = useLibrary(({ songs }) => songs.has(id)) && !song;
   const [failure, setFailure] = useState<Error | null>(null);
   useEffect(() => {
-    if (wanted) library.openSongs([id]).catch(setFailure);
+    if (wanted) library.openSong(id).catch(setFailure);
   }, [library, id, wanted]);
   // The screen's error boundary shows it, with a way to try again.
   if (failure) throw failure;

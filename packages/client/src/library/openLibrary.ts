@@ -2,8 +2,10 @@ import type { Author } from '@downstage/core/records';
 import { createStore } from 'zustand';
 import type { ClientServices } from '../services';
 import {
+  asWritten,
   createQueue,
   failAsStorageError,
+  gathering,
   indexStoredSong,
   type AccountLink,
   type LibraryStorage,
@@ -63,13 +65,7 @@ export async function openLibrary(
       storage.records('attachments', ids.attachments ?? []),
       storage.link(),
     ]);
-    show({
-      songs,
-      summaries: songs.map((song) => indexStoredSong(song).summary),
-      setlists,
-      attachments,
-      link,
-    });
+    show(asWritten({ songs, setlists, attachments, link }, songs.map(indexStoredSong)));
   }
 
   async function write(transaction: Transaction): Promise<Written> {
@@ -120,15 +116,11 @@ export async function openLibrary(
     /** Whole songs, read for one use and not kept in memory. */
     readSongs: (ids: readonly string[]) => storage.records('songs', ids),
 
-    /** Brings whole songs into `opened`. */
-    async openSongs(ids: readonly string[]): Promise<void> {
-      const missing = ids.filter((id) => !store.getState().opened.has(id));
-      if (missing.length === 0) return;
-      await inTurn(async () => {
-        const songs = await storage.records('songs', missing);
-        store.setState(({ opened }) => ({ opened: withRecords(opened, songs) }));
-      });
-    },
+    /** Brings a whole song into `opened`. A screenful of rows that ask together share one read. */
+    openSong: gathering(inTurn, async (ids: string[]) => {
+      const songs = await storage.records('songs', ids);
+      store.setState(({ opened }) => ({ opened: withRecords(opened, songs) }));
+    }),
 
     relink: (link: AccountLink | null) => inTurn(() => storage.relink(link).then(reload, failAsStorageError)),
     wipe: () => inTurn(() => storage.wipe().then(reload, failAsStorageError)),

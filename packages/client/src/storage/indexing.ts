@@ -1,13 +1,20 @@
 import { indexSong } from '@downstage/core/library';
-import type { Stored, StoredSummary } from './types';
+import type { Stored, StoredSummary, Writes, Written } from './types';
 
-/** How many songs a storage writes between two chances for the screen to draw. */
-export const WRITE_BATCH = 200;
+export interface IndexedSong {
+  summary: StoredSummary;
+  searchText: string;
+}
 
-export function indexStoredSong(song: Stored<'songs'>): { summary: StoredSummary; searchText: string } {
+export function indexStoredSong(song: Stored<'songs'>): IndexedSong {
   const { summary, searchText } = indexSong(song);
   return { summary: { ...summary, syncState: song.syncState, syncMessage: song.syncMessage }, searchText };
 }
+
+export const asWritten = (writes: Writes, indexed: IndexedSong[]): Written => ({
+  ...writes,
+  summaries: indexed.map(({ summary }) => summary),
+});
 
 export function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>

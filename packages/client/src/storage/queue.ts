@@ -8,5 +8,18 @@ export function createQueue() {
   };
 }
 
+/** Gathers the items that are asked for while a task waits its turn, and runs it once for them all. */
+export function gathering<Item>(
+  inTurn: ReturnType<typeof createQueue>,
+  task: (items: Item[]) => Promise<void>,
+) {
+  const waiting: Item[] = [];
+  let done = Promise.resolve();
+  return (item: Item) => {
+    if (waiting.push(item) === 1) done = inTurn(() => task(waiting.splice(0)));
+    return done;
+  };
+}
+
 /** Lets the screen draw and take input. Awaiting a promise alone does not. */
 export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));

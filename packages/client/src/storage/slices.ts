@@ -1,5 +1,5 @@
 import type { Work } from '@downstage/core/importing';
-import { breathe } from '../storage';
+import { breathe } from './queue';
 
 const SLICE_MS = 24;
 
