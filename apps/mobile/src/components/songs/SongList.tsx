@@ -15,7 +15,8 @@ interface SongListProps {
   renderSong: (songId: string, lyricQuery: string | null) => ReactElement;
 }
 
-const idOf = (id: string) => id;
+/** A keystroke then changes the rows' text, which costs far less than making new rows. */
+const placeAsKey = (_id: string, index: number) => String(index);
 
 function NoMatches() {
   return (
@@ -36,11 +37,11 @@ export function SongList({ search, resetKey, renderSong }: SongListProps) {
       testID="song-list"
       aria-busy={!search.settled}
       data={search.ids}
-      keyExtractor={idOf}
+      keyExtractor={placeAsKey}
       renderItem={({ item, index }) => renderSong(item, search.lyricQueryFor(index))}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialNumToRender={rowsOnScreen}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={search.settled ? NoMatches : null}
       contentContainerStyle={styles.content}

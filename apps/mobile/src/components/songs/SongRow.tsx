@@ -18,7 +18,7 @@ export const useSongRowHeight = () =>
 function MatchingLine({ songId, query }: { songId: string; query: string }) {
   const line = useMatchingLine(songId, query);
   return (
-    <Label variant="small" tone="green" numberOfLines={1}>
+    <Label variant="small" tone="green" numberOfLines={1} aria-busy={line === null}>
       {line ? `“${line}”` : '…'}
     </Label>
   );

@@ -2,7 +2,7 @@ import { useClient } from '@downstage/client';
 import { confirmAndDelete } from '@downstage/client/library';
 import { GAPS } from '@downstage/core/design';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -31,14 +31,20 @@ export const LibraryRow = memo(function LibraryRow({
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // The list reuses a row for other songs, and the gesture stays.
+  const shownId = useRef(songId);
+  useEffect(() => {
+    shownId.current = songId;
+  }, [songId]);
+
   const swipe = useMemo(() => {
     function begin() {
       isTap.current = false;
       setSwiped(true);
     }
     async function release(isFarEnough: boolean) {
-      if (isFarEnough) await confirmAndDelete(client, 'songs', [songId]);
-      offset.set(withTiming(0, { duration: 160 }, () => scheduleOnRN(setSwiped, false)));
+      const isDeleted = isFarEnough && (await confirmAndDelete(client, 'songs', [shownId.current]));
+      offset.set(withTiming(0, { duration: isDeleted ? 0 : 160 }, () => scheduleOnRN(setSwiped, false)));
     }
     return Gesture.Pan()
       .activeOffsetX(-16)
@@ -50,7 +56,7 @@ export const LibraryRow = memo(function LibraryRow({
         if (isFarEnough) offset.set(withTiming(-DELETE_WIDTH, { duration: 120 }));
         scheduleOnRN(release, isFarEnough);
       });
-  }, [client, songId, offset]);
+  }, [client, offset]);
 
   return (
     <View>
