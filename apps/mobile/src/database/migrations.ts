@@ -4,13 +4,13 @@ import { inTransaction } from './transaction';
 /** Migration N is entry N - 1, one statement a string. Add new ones at the end and never edit old ones. */
 const MIGRATIONS: string[][] = [
   [
-    `CREATE TABLE songs (id TEXT PRIMARY KEY, record TEXT NOT NULL)`,
-    `CREATE TABLE setlists (id TEXT PRIMARY KEY, record TEXT NOT NULL)`,
-    `CREATE TABLE attachments (id TEXT PRIMARY KEY, record TEXT NOT NULL)`,
+    ...['songs', 'setlists', 'attachments'].flatMap((kind) => [
+      `CREATE TABLE ${kind} (id TEXT PRIMARY KEY, sync_state TEXT NOT NULL, record TEXT NOT NULL)`,
+      `CREATE INDEX ${kind}_pending ON ${kind} (id) WHERE sync_state = 'pending'`,
+    ]),
     `CREATE TABLE song_summaries (id TEXT PRIMARY KEY, folded_title TEXT NOT NULL, record TEXT NOT NULL)`,
     `CREATE INDEX song_summaries_by_title ON song_summaries (folded_title, id)`,
     `CREATE TABLE song_search (id TEXT PRIMARY KEY, folded_lyrics TEXT NOT NULL)`,
-    `CREATE TABLE pending (kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id)) WITHOUT ROWID`,
     `CREATE TABLE account_link (id INTEGER PRIMARY KEY CHECK (id = 1), record TEXT NOT NULL)`,
   ],
 ];

@@ -42,7 +42,7 @@ export async function readSearchEntries(sql: SqlDriver): Promise<SearchEntry[]> 
 }
 
 export const readPendingIds = (sql: SqlDriver, kind: RecordKind) =>
-  jsonList<string>(sql, 'SELECT json_quote(id) AS record FROM pending WHERE kind = ?', [kind]);
+  jsonList<string>(sql, `SELECT json_quote(id) AS record FROM ${kind} WHERE sync_state = 'pending'`);
 
 export async function readLink(sql: SqlDriver): Promise<AccountLink | null> {
   const [link = null] = await jsonList<AccountLink | null>(sql, 'SELECT record FROM account_link');

@@ -18,27 +18,12 @@ function replaceRows(sql: SqlDriver, table: string, rows: SqlValue[][]) {
   return sql.run(`INSERT OR REPLACE INTO ${table} VALUES ${placeholders}`, rows.flat());
 }
 
-async function writeRecords(sql: SqlDriver, kind: RecordKind, records: Stored<RecordKind>[]) {
-  await replaceRows(
+const writeRecords = (sql: SqlDriver, kind: RecordKind, records: Stored<RecordKind>[]) =>
+  replaceRows(
     sql,
     kind,
-    records.map((record) => [record.id, JSON.stringify(record)]),
+    records.map((record) => [record.id, record.syncState, JSON.stringify(record)]),
   );
-  const pending = records.filter(({ syncState }) => syncState === 'pending');
-  const settledIds = records.filter(({ syncState }) => syncState !== 'pending').map(({ id }) => id);
-  if (pending.length > 0)
-    await replaceRows(
-      sql,
-      'pending',
-      pending.map(({ id }) => [kind, id]),
-    );
-  if (settledIds.length > 0) {
-    await sql.run('DELETE FROM pending WHERE kind = ? AND id IN (SELECT value FROM json_each(?))', [
-      kind,
-      JSON.stringify(settledIds),
-    ]);
-  }
-}
 
 async function writeSongs(sql: SqlDriver, songs: Stored<'songs'>[]): Promise<IndexedSong[]> {
   // SQLite stores the records on its own thread while this one indexes them.
@@ -74,20 +59,18 @@ export async function write(sql: SqlDriver, writes: Writes, onProgress: Transact
   return { writes, indexed };
 }
 
+const MARK_PENDING = `record = json_set(record, '$.syncState', 'pending', '$.syncMessage', NULL)`;
+
 export async function relink(sql: SqlDriver, link: AccountLink | null) {
-  for (const table of [...RECORD_KINDS, 'song_summaries']) {
-    await sql.run(
-      `UPDATE ${table} SET record = json_set(record, '$.syncState', 'pending', '$.syncMessage', NULL)
-       WHERE record ->> 'syncState' <> 'pending'`,
-    );
+  for (const kind of RECORD_KINDS) {
+    await sql.run(`UPDATE ${kind} SET sync_state = 'pending', ${MARK_PENDING} WHERE sync_state <> 'pending'`);
   }
-  for (const kind of RECORD_KINDS)
-    await sql.run(`INSERT OR IGNORE INTO pending SELECT ?, id FROM ${kind}`, [kind]);
+  await sql.run(`UPDATE song_summaries SET ${MARK_PENDING}`);
   await writeLink(sql, link);
 }
 
 export async function wipe(sql: SqlDriver) {
-  for (const table of [...RECORD_KINDS, 'song_summaries', 'song_search', 'pending', 'account_link']) {
+  for (const table of [...RECORD_KINDS, 'song_summaries', 'song_search', 'account_link']) {
     await sql.run(`DELETE FROM ${table}`);
   }
 }
