@@ -23,7 +23,7 @@ export function usePageRows(count: number, rowHeight: number, alwaysDrawn?: numb
   const virtualizer = useWindowVirtualizer({
     count,
     estimateSize: () => rowHeight,
-    overscan: 8,
+    overscan: 4,
     scrollMargin,
     rangeExtractor,
     useFlushSync: false,

@@ -7,15 +7,17 @@ import type { ListedSong } from './listing';
  * it first, then titles with a word that does, then other titles, then the rest.
  */
 export function matchNames(songs: readonly ListedSong[], query: string): string[] {
-  const words = query.split(' ');
+  // The longest word rules out the most songs.
+  const [longest = '', ...others] = query.split(' ').sort((one, other) => other.length - one.length);
   const atWordStart = ` ${query}`;
   const ranks: [string[], string[], string[], string[]] = [[], [], [], []];
   for (const { id, foldedTitle: title, foldedArtist: artist } of songs) {
+    if (!title.includes(longest) && !artist.includes(longest)) continue;
     if (title.includes(query))
       ranks[title.startsWith(query) ? 0 : title.includes(atWordStart) ? 1 : 2].push(id);
-    else if (words.every((word) => title.includes(word) || artist.includes(word))) ranks[3].push(id);
+    else if (others.every((word) => title.includes(word) || artist.includes(word))) ranks[3].push(id);
   }
-  return ranks.flat();
+  return ranks.reduce((ids, rank) => ids.concat(rank));
 }
 
 /** How far into a line a match may start and still show in a narrow row. */

@@ -2,7 +2,7 @@ import type { SongSearch } from '@downstage/client/songs';
 import { GAPS } from '@downstage/core/design';
 import { EMPTY_STATES } from '@downstage/core/wording';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StateCard } from '../ui';
 import { useSongRowHeight } from './SongRow';
@@ -18,6 +18,9 @@ interface SongListProps {
 /** A keystroke then changes the rows' text, which costs far less than making new rows. */
 const placeAsKey = (_id: string, index: number) => String(index);
 
+/** Every list has at least a header, a search field and a bar around it. */
+const LEAST_AROUND_LIST = 160;
+
 function NoMatches() {
   return (
     <View style={styles.empty}>
@@ -29,8 +32,18 @@ function NoMatches() {
 export function SongList({ search, resetKey, renderSong }: SongListProps) {
   const list = useRef<FlatList<string>>(null);
   const rowHeight = useSongRowHeight();
-  const rowsOnScreen = Math.ceil(useWindowDimensions().height / rowHeight);
+  const rowsOnScreen = Math.ceil((useWindowDimensions().height - LEAST_AROUND_LIST) / rowHeight);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
+  // After a keystroke the first screenful is drawn at once, and the rows below it a moment later.
+  const trailing = useDeferredValue(search);
+  function renderRow(songId: string, index: number) {
+    const trailingId = index >= rowsOnScreen && trailing.ids[index];
+    return trailingId
+      ? renderSong(trailingId, trailing.lyricQueryFor(index))
+      : renderSong(songId, search.lyricQueryFor(index));
+  }
+
   return (
     <FlatList
       ref={list}
@@ -38,7 +51,7 @@ export function SongList({ search, resetKey, renderSong }: SongListProps) {
       aria-busy={!search.settled}
       data={search.ids}
       keyExtractor={placeAsKey}
-      renderItem={({ item, index }) => renderSong(item, search.lyricQueryFor(index))}
+      renderItem={({ item, index }) => renderRow(item, index)}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialNumToRender={rowsOnScreen}
       windowSize={3}

@@ -12,7 +12,7 @@ import { useSelection } from './useSelection';
 import { useTableView } from './useTableView';
 
 function SearchableSongs() {
-  const [view, changeView] = useTableView();
+  const [view, changeView, rememberQuery] = useTableView();
   const search = useSongSearch(view.query, view.sort, view.descending);
   const selection = useSelection(search.ids);
   return (
@@ -22,6 +22,7 @@ function SearchableSongs() {
           label="Search titles, artists and lyrics"
           value={view.query}
           onChangeText={(query) => changeView({ query })}
+          onBlur={rememberQuery}
         />
         <span role="status" className="small">
           {view.query.trim() !== '' && countOf(search.ids.length, 'match', 'matches')}

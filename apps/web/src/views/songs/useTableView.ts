@@ -1,5 +1,5 @@
 import type { SongSort } from '@downstage/core/library';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { NavigationType, useLocation, useNavigationType, useSearchParams } from 'react-router';
 
 export const COLUMNS: Record<SongSort, string> = {
@@ -10,6 +10,8 @@ export const COLUMNS: Record<SongSort, string> = {
   duration: 'Length',
 };
 export const SORTS = Object.keys(COLUMNS) as SongSort[];
+
+const TYPING_PAUSE_MS = 400;
 
 export interface TableView {
   query: string;
@@ -42,11 +44,25 @@ export function useTableView() {
     if (!isOwnChange) setView(readView(address));
   }
 
+  const keepInAddress = (kept: TableView) =>
+    setAddress(writeView(kept), { replace: true, preventScrollReset: true });
+  const rememberQuery = () => {
+    if (view.query !== readView(address).query) keepInAddress(view);
+  };
+
+  // A change of address redraws the whole shell, and Safari allows only so many, so typing waits for a pause.
+  const afterPause = useEffectEvent(rememberQuery);
+  useEffect(() => {
+    const timer = setTimeout(afterPause, TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [view.query]);
+
   function change(changes: Partial<TableView>) {
     const next = { ...view, ...changes };
+    scrollTo(0, 0);
     setView(next);
-    setAddress(writeView(next), { replace: true });
+    if (changes.query === undefined) keepInAddress(next);
   }
 
-  return [view, change] as const;
+  return [view, change, rememberQuery] as const;
 }
