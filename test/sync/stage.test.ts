@@ -41,4 +41,17 @@ describe('sync never disturbs the stage', () => {
     expect(stage.store.getState()).toBe(asOpened);
     expect([phone.notices.store.getState().shown, phone.questions.store.getState().open]).toEqual([[], null]);
   });
+
+  test('a large sync moves a few records at a time on stage, and the rest on leaving it', async () => {
+    const songCount = (device) => device.library.store.getState().songs.size;
+    for (let count = 0; count < 60; count++) await Promise.all([phone.addSong(), website.addSong()]);
+    const leave = phone.sync.goGently();
+    for (const device of [website, phone, website]) await device.sync.syncNow();
+    expect([songCount(phone), songCount(website)]).toEqual([62 + 16, 62 + 16]);
+
+    leave();
+    await expect.poll(() => songCount(phone), { timeout: 30_000 }).toBe(122);
+    await syncInTurn(phone, website);
+    expect(songCount(website)).toBe(122);
+  });
 });

@@ -26,13 +26,13 @@ export class SetlistPages {
   row = (title: string) =>
     this.shown('order-row').filter({ has: this.page.getByText(title, { exact: true }) });
 
-  showList = () => this.page.getByRole('tab', { name: 'Setlists' }).click();
+  showList = () => this.page.getByRole('tab', { name: 'Setlists' }).tap();
   expectOrder = (...titles: string[]) => expect(this.shown('row-title')).toHaveText(titles);
   openRow = (title: string) => this.row(title).getByTestId('row-title').click();
 
   async open(name: string) {
     await this.showList();
-    await this.listed(name).getByText(name, { exact: true }).click();
+    await this.listed(name).getByText(name, { exact: true }).tap();
   }
 
   async reopen(name: string) {

@@ -1,3 +1,4 @@
+import { useClient } from '@downstage/client';
 import { useStanding } from '@downstage/client/account';
 import { PALETTES, type Appearance } from '@downstage/core/design';
 import {
@@ -33,6 +34,11 @@ function useKeepAwake(route: string | undefined) {
   }, [setKeepAwake, showsLyrics]);
 }
 
+function useGentleSync(isOnStage: boolean) {
+  const { sync } = useClient();
+  useEffect(() => (isOnStage ? sync.goGently() : undefined), [sync, isOnStage]);
+}
+
 /** Opens Account once when the server ends the sign-in, and never over the stage. */
 function useSignInPrompt(route: string | undefined, openAccount: () => void) {
   const expired = useStanding() === 'expired';
@@ -53,6 +59,7 @@ export function Navigation() {
   const system = use(AppearanceContext);
   const onScreen = route === 'Performance' ? 'dark' : system;
   useKeepAwake(route);
+  useGentleSync(route === 'Performance');
   useSignInPrompt(route, () => navigation.navigate('Account'));
 
   return (

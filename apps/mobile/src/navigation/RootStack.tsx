@@ -17,7 +17,7 @@ import { SongDetailScreen } from '../screens/song/SongDetailScreen';
 import { SongEditorScreen } from '../screens/song/SongEditorScreen';
 import { PerformanceScreen } from '../screens/stage/PerformanceScreen';
 import type { StackRoutes } from './routes';
-import { framedScreen } from './ScreenFrame';
+import { framedStackScreen } from './ScreenFrame';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -37,7 +37,7 @@ const STAGE_OPTIONS: NativeStackNavigationOptions = {
 export const RootStack = memo(function RootStack() {
   const first = useSetting('welcomed') ? 'Tabs' : 'Welcome';
   return (
-    <Stack.Navigator initialRouteName={first} screenOptions={SCREEN_OPTIONS} screenLayout={framedScreen}>
+    <Stack.Navigator initialRouteName={first} screenOptions={SCREEN_OPTIONS} screenLayout={framedStackScreen}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SongDetail" component={SongDetailScreen} />

@@ -1,6 +1,7 @@
-import { ErrorBoundary } from '@downstage/client';
+import { ErrorBoundary, RestingContext } from '@downstage/client';
 import { useLibrary } from '@downstage/client/library';
 import { messageOf } from '@downstage/client/notices';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FailurePage } from '../components/FailurePage';
 import { Loading, Page } from '../components/ui';
@@ -39,3 +40,15 @@ function ScreenFrame({ route, navigation, children }: ScreenFrameProps) {
 }
 
 export const framedScreen = (props: ScreenFrameProps) => <ScreenFrame {...props} />;
+
+/** Screens beneath the stage rest, so that a zoom tap or a sync does not redraw them between pedal presses. */
+function StackFrame(props: ScreenFrameProps) {
+  const isStageOnTop = useNavigationState(({ routes }) => routes.at(-1)?.name === 'Performance');
+  return (
+    <RestingContext value={isStageOnTop && props.route.name !== 'Performance'}>
+      <ScreenFrame {...props} />
+    </RestingContext>
+  );
+}
+
+export const framedStackScreen = (props: ScreenFrameProps) => <StackFrame {...props} />;

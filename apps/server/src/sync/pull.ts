@@ -1,4 +1,4 @@
-import type { PullPage, PushAnswer } from '@downstage/core/api';
+import type { PullPage, PullQuery, PushAnswer } from '@downstage/core/api';
 import { RECORD_KINDS } from '@downstage/core/records';
 import type { Context } from '../context';
 import { answerWith, recordsIn } from './rows';
@@ -15,10 +15,11 @@ const deletionsIn = (records: PushAnswer): PullPage['deletions'] =>
 export async function pullPage(
   { stores, limits }: Context,
   ownerId: string,
-  since?: string,
+  { since, limit = Infinity }: PullQuery,
 ): Promise<PullPage> {
   const sinceStamp = since ? Date.parse(since) : 0;
-  const { rows, more } = await stores.records.changedAfter(ownerId, sinceStamp, limits.page);
+  const size = { ...limits.page, rows: Math.min(limit, limits.page.rows) };
+  const { rows, more } = await stores.records.changedAfter(ownerId, sinceStamp, size);
   const records = answerWith(recordsIn(rows), ownerId);
   const cursor = new Date(rows.at(-1)?.stamp ?? sinceStamp).toISOString();
   return { ...records, deletions: deletionsIn(records), cursor, more };

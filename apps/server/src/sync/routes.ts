@@ -26,7 +26,7 @@ export const syncRoutes: Routes = async (app, context) => {
         response: { 200: pullPageSchema, ...FAILURES },
       },
     },
-    ({ token, query }) => pullPage(context, token.accountId, query.since),
+    ({ token, query }) => pullPage(context, token.accountId, query),
   );
 
   app.post(

@@ -3,8 +3,8 @@ import type { SongSummary } from '@downstage/core/library';
 import type { Whereabouts } from '@downstage/core/media';
 import type { AttachmentKind } from '@downstage/core/records';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useClient } from '../context';
+import { useLiveState } from '../useLiveState';
 import { useLibrary } from '../library';
 import type { Stored } from '../storage';
 import { localPathOf } from './localFiles';
@@ -17,8 +17,11 @@ export interface FileStatus extends Whereabouts {
 export function useFileStatus(attachmentId: string | null): FileStatus | null {
   const { store } = useClient().attachments;
   const attachment = useLibrary(({ attachments }) => attachments.get(attachmentId ?? ''));
-  const onDevice = useStore(store, (files) => !!attachment && files.onDevice.has(localPathOf(attachment)));
-  const transfer = useStore(store, ({ transfers }) => transfers[attachmentId ?? '']);
+  const onDevice = useLiveState(
+    store,
+    (files) => !!attachment && files.onDevice.has(localPathOf(attachment)),
+  );
+  const transfer = useLiveState(store, ({ transfers }) => transfers[attachmentId ?? '']);
   if (!attachment) return null;
 
   const progress = transfer && 'fraction' in transfer ? transfer.fraction : null;
@@ -35,7 +38,7 @@ export interface MissingFile {
 /** The files of these songs that would not open offline. */
 export function useMissingFiles(songs: readonly SongSummary[]): MissingFile[] {
   const attachments = useLibrary((library) => library.attachments);
-  const onDevice = useStore(useClient().attachments.store, (files) => files.onDevice);
+  const onDevice = useLiveState(useClient().attachments.store, (files) => files.onDevice);
   return useMemo(() => {
     const isMissing = (id: string | null) => {
       const attachment = attachments.get(id ?? '');

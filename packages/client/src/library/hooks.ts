@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useClient } from '../context';
+import { useLiveState } from '../useLiveState';
 import type { LibraryState } from './state';
 
 /** The selector must return a value that is already in the state, or a primitive. */
 export function useLibrary<Selected>(select: (state: LibraryState) => Selected): Selected {
-  return useStore(useClient().library.store, select);
+  return useLiveState(useClient().library.store, select);
 }
 
 export const useSongSummary = (id: string) => useLibrary(({ songs }) => songs.get(id));

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { ClientServices } from '../services';
 import {
   asWritten,
+  breathe,
   createQueue,
   failAsStorageError,
   gathering,
@@ -49,6 +50,7 @@ export async function openLibrary(
   async function loadPagesAfter(last: StoredSummary | undefined) {
     const summaries: StoredSummary[] = [];
     while (last) {
+      await breathe();
       const page = await storage.summaries(LATER_PAGE, last);
       summaries.push(...page);
       last = page[LATER_PAGE - 1];

@@ -1,8 +1,8 @@
-import { useStore } from 'zustand';
 import { useClient } from '../context';
+import { useLiveState } from '../useLiveState';
 import type { SettingValues } from './openSettings';
 
 export { readPreference } from './readPreference';
 
 export const useSetting = <Name extends keyof SettingValues>(name: Name) =>
-  useStore(useClient().settings.store, (settings) => settings[name]);
+  useLiveState(useClient().settings.store, (settings) => settings[name]);

@@ -5,10 +5,10 @@ import { hasStatus } from '../api';
 import type { Attachments } from '../attachments/openAttachments';
 import type { Library } from '../library';
 import { messageOf } from '../notices/createNotices';
-import type { ClientServices } from '../services';
+import type { ClientServices, Unsubscribe } from '../services';
 import type { Settings } from '../settings/openSettings';
 import { coalesce } from './coalesce';
-import type { Exchange, SyncProgress } from './exchange';
+import type { Exchange, Pace, SyncProgress } from './exchange';
 import { pullChanges } from './pull';
 import { pushPending } from './push';
 
@@ -37,14 +37,15 @@ export function createSync({ services, library, settings, account, attachments }
     progress: null,
     problem: null,
   }));
-  const report = (progress: SyncProgress) => store.setState({ progress });
+  let isGentle = false;
+  const pace: Pace = { isGentle: () => isGentle, report: (progress) => store.setState({ progress }) };
 
   async function pushThenPull(exchange: Exchange) {
     try {
-      await pushPending(exchange, report);
+      await pushPending(exchange, pace);
     } finally {
       // Changes that cannot go up must not keep others from coming down.
-      await pullChanges(exchange, report);
+      await pullChanges(exchange, pace);
     }
   }
 
@@ -68,9 +69,19 @@ export function createSync({ services, library, settings, account, attachments }
     store.setState({ syncing: false, progress: null, problem });
   }
 
+  const syncNow = coalesce(runRound);
+
   return {
     store,
     /** Pushes, then pulls, then starts on the files. It never rejects: a failure shows as `problem`. */
-    syncNow: coalesce(runRound),
+    syncNow,
+    /** For the stage, where a large sync could delay the pedal. Ending it catches up. */
+    goGently(): Unsubscribe {
+      isGentle = true;
+      return () => {
+        isGentle = false;
+        void syncNow();
+      };
+    },
   };
 }

@@ -1,8 +1,8 @@
 import { formatMoment } from '@downstage/core/time';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useStanding } from '../account/hooks';
 import { useClient } from '../context';
+import { useLiveState } from '../useLiveState';
 import { useLibrary } from '../library';
 import { useSetting } from '../settings';
 import type { SyncMark } from '../storage';
@@ -10,7 +10,7 @@ import { backlogOf, progressLabel, syncHeadline } from './status';
 
 export function useSyncStatus() {
   const { sync, services } = useClient();
-  const state = useStore(sync.store);
+  const state = useLiveState(sync.store, (whole) => whole);
   const songs = useLibrary((library) => library.songs);
   const setlists = useLibrary((library) => library.setlists);
   const attachments = useLibrary((library) => library.attachments);
@@ -29,9 +29,9 @@ export function useSyncStatus() {
 /** A sync that takes more than one request, such as the first. `fraction` is null while the total is unknown. */
 export function useLongSync(): { label: string; fraction: number | null } | null {
   const { store } = useClient().sync;
-  const progress = useStore(store, (sync) => (sync.progress?.done ? sync.progress : null));
+  const progress = useLiveState(store, (sync) => (sync.progress?.done ? sync.progress : null));
   const hasPulled = useLibrary(({ link }) => !!link?.cursor);
-  const isFirst = useStore(store, ({ syncing }) => syncing && !hasPulled);
+  const isFirst = useLiveState(store, ({ syncing }) => syncing && !hasPulled);
   if (!progress) return isFirst ? { label: 'Syncing your library', fraction: null } : null;
   return {
     label: progressLabel(progress),

@@ -4,10 +4,10 @@ import { requireSession } from '../account/session';
 import { hasStatus, request, requireField, type ServerError } from '../api';
 import { inBatches, type Stored } from '../storage';
 import { absorb, countIn, idsOf } from './absorb';
-import type { Exchange, SyncProgress } from './exchange';
+import { GENTLE_RECORDS, type Exchange, type Pace } from './exchange';
 
 /** Batches start small and double, so that a connection too weak for a large one still gets somewhere. */
-const BATCH_RECORDS = { first: 16, largest: 128 };
+const BATCH_RECORDS = { first: GENTLE_RECORDS, largest: 128 };
 const BATCH_CHARACTERS = 400_000;
 /** While the server stores one batch, the device stores the answer to another. */
 const LANES = 2;
@@ -115,7 +115,7 @@ function* growingBatches(ids: readonly string[]) {
 }
 
 /** Sends every pending record whole, and merges the server's answer back in. */
-export async function pushPending(exchange: Exchange, report: (progress: SyncProgress) => void) {
+export async function pushPending(exchange: Exchange, { isGentle, report }: Pace) {
   const pending = await exchange.library.pendingIds();
   const total = countIn(pending);
   let done = 0;
@@ -124,6 +124,7 @@ export async function pushPending(exchange: Exchange, report: (progress: SyncPro
     const batches = growingBatches(pending[kind]);
     const lanes = Array.from({ length: LANES }, async () => {
       for (const ids of batches) {
+        if (isGentle() && ids[0] !== pending[kind][0]) return;
         report({ direction: 'up', done, total });
         await send(exchange, kind, await readPending(exchange, kind, ids));
         done += ids.length;

@@ -77,7 +77,10 @@ export const refusalAnswerSchema = z.object({
   refused: z.array(z.object({ id: z.string(), message: z.string() })),
 });
 
-export const pullQuerySchema = z.object({ since: instant.optional() });
+export const pullQuerySchema = z.object({
+  since: instant.optional(),
+  limit: z.coerce.number().int().min(1).optional(),
+});
 
 export const pullPageSchema = pushAnswerSchema.extend({
   deletions: z.array(
@@ -91,5 +94,6 @@ export type WireItem = z.infer<typeof wireItemSchema>;
 export type WireRecords = z.infer<typeof wireRecordsSchema>;
 export type Push = z.infer<typeof pushSchema>;
 export type PushAnswer = z.infer<typeof pushAnswerSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullPage = z.infer<typeof pullPageSchema>;
 export type Refusal = z.infer<typeof refusalAnswerSchema>['refused'][number];

@@ -3,7 +3,6 @@ import { shownPage } from '@downstage/core/stage';
 import type { RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLastValue } from '../../../hooks/useLastValue';
 import { READING_WIDTH, themedStyles } from '../../../theme';
 import type { ChartReader } from '../reading/useChartReading';
 import { useStageState } from '../StageContext';
@@ -18,8 +17,8 @@ interface DockProps extends ToolbarActions {
 
 function ShownSongControls({ reader }: Pick<DockProps, 'reader'>) {
   // After a change of song the words come first, and the controls a moment behind.
-  const shown = useStageState(shownPage);
-  const page = useLastValue(useRested(shown.id) === shown.id ? shown : null) ?? shown;
+  const rested = useRested(shownPage);
+  const page = useStageState((state) => (shownPage(state).id === rested.id ? shownPage(state) : rested));
   return <SongControls page={page} reader={reader} />;
 }
 

@@ -4,7 +4,7 @@ import { readClock } from '@downstage/core/stage';
 import { useEffect, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Touchable } from '../../../components/ui';
-import { useStage, useStageState } from '../StageContext';
+import { useStage } from '../StageContext';
 
 /** The time into the set, and how far ahead or behind it is. */
 export function SetClock() {
@@ -23,10 +23,11 @@ export function SetClock() {
       answers: [{ label: 'Restart', value: true }],
     });
     if (restarts) stage.restartClock();
+    tick();
   }
 
-  const gig = useStageState((state) => state);
-  const reading = readClock(gig, library.now());
+  // A change of song shows at the next tick, so that the pedal's frame has less to draw.
+  const reading = readClock(stage.store.getState(), library.now());
   if (!reading) return null;
   return (
     <Touchable

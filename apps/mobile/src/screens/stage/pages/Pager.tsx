@@ -1,11 +1,11 @@
-import { drawnPages, shownPage, type StagePage } from '@downstage/core/stage';
+import { drawnPages, shownPage, type Position, type StagePage } from '@downstage/core/stage';
 import { memo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import type { ChartReader } from '../reading/useChartReading';
-import { useStageState } from '../StageContext';
+import { useStage, useStageState } from '../StageContext';
 import { useRested } from '../useRested';
 import { BreakCard } from './BreakCard';
 import { ChartPage } from './ChartPage';
@@ -55,10 +55,16 @@ const Slot = memo(function Slot(props: RowProps & { slot: number; page: StagePag
   );
 });
 
+const indexOf = ({ index }: Position) => index;
+
 function Slots(row: RowProps) {
-  const position = useStageState(useShallow(({ pages, index, request }) => ({ pages, index, request })));
-  const restedIndex = useRested(position.index);
-  return drawnPages(position, restedIndex).map((drawn) => <Slot key={drawn.page.id} {...row} {...drawn} />);
+  const { store } = useStage();
+  const restedIndex = useRested(indexOf);
+  // A move to a page that is already drawn leaves this list as it is, and so draws nothing here.
+  useStageState(useShallow((state) => drawnPages(state, restedIndex).flatMap(Object.values)));
+  return drawnPages(store.getState(), restedIndex).map((drawn) => (
+    <Slot key={drawn.page.id} {...row} {...drawn} />
+  ));
 }
 
 /** The page on screen, with its neighbours drawn just outside it, so that a change of song only moves them. */
