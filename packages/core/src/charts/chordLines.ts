@@ -13,7 +13,14 @@ export interface ChordLine {
 
 const LONGEST_LINE = 400;
 const TAB_STOP = 8;
-const LABEL = /^\s*(?:\[([^\]]{1,30})\]:?|([^:[]{1,30}):)/;
+const LABEL = /^\s*(?:\[([^\]]{1,30})\]:?|\(([^)]{1,30})\):?|([^:[]{1,30}):)/;
+/** These parts have no words, so their names need no colon before a run of chords. */
+const BARE_LABEL =
+  /^\s*(?:intro|outro|solo|interlude|instrumental|ending|turnaround)(?: [-–])?(?= +\S+ +\S)/i;
+/** A chord or a sign, or else an aside that stays in one piece, such as "(let ring)" or "x 2". */
+const MARK = /(?:\([^\s()[\]{}]+(?: [^\s()[\]{}]+)*\)|[x×] \d+)(?!\S)|\S+/g;
+const ASIDE = /^\([^[\]{}]*\)$|^\[(?:[x×]\d+|\d+[x×])\]$/i;
+const MISTYPED_CHORD = /^[A-G](?:[a-z]{0,3}[\d#]|b?m[A-G])[\w#/]*$/;
 // Turns most lyrics away before they are read token by token.
 const OPENS_LIKE_CHORDS = /^[\s|:(/]*[A-HLMNRS]/;
 const ALSO_WORDS = /^(?:Am?|Em?|[AE]s)$/;
@@ -24,14 +31,25 @@ function expandTabs(line: string): string {
     .reduce((done, next) => done + ' '.repeat(TAB_STOP - (done.length % TAB_STOP)) + next);
 }
 
+function labelOf(line: string): string {
+  const labelled = LABEL.exec(line);
+  if (labelled && isSectionName(labelled.slice(1).join('').trim())) return labelled[0];
+  return BARE_LABEL.exec(line)?.[0] ?? '';
+}
+
+/** An aside or a slip such as "Dsu4" must not turn the chords around it into words. */
+const withoutStrays = (text: string) =>
+  text.replace(MARK, (mark) =>
+    (ASIDE.test(mark) || MISTYPED_CHORD.test(mark)) && !readWordless(mark) ? '' : mark,
+  );
+
 export function readChordLine(typed: string): ChordLine | null {
   const line = typed.trimEnd();
   if (line.length > LONGEST_LINE) return null;
-  const labelled = LABEL.exec(line);
-  const label = labelled && isSectionName((labelled[1] ?? labelled[2] ?? '').trim()) ? labelled[0] : '';
+  const label = labelOf(line);
   if (!OPENS_LIKE_CHORDS.test(line.slice(label.length))) return null;
   const text = expandTabs(line.slice(label.length));
-  const chords = readWordless(text)?.filter(isChord);
+  const chords = readWordless(withoutStrays(text))?.filter(isChord);
   if (!chords || (chords.length === 0 && !/N\.C/.test(text))) return null;
 
   const isSpread = label !== '' || /\S {2,}\S|\|/.test(text);
@@ -48,7 +66,10 @@ export function readChordLine(typed: string): ChordLine | null {
       : isBare
         ? 'likely'
         : 'sure';
-  const marks = [...text.matchAll(/\S+/g)].map((match) => ({ column: match.index, text: match[0] }));
+  const marks = [...text.matchAll(MARK)].map(({ 0: mark, index }) => ({
+    column: index,
+    text: mark.replace(/[[\]]/g, ''),
+  }));
   return { label, marks, confidence };
 }
 

@@ -15,6 +15,25 @@ test.each([
   ['combining accents', 'C    G\ncafe\u0301 noir', '[C]cafe\u0301 [G]noir'],
   ['solfège', 'Do    Sol7\nMar y cielo\nLa La La', '[Do]Mar y [Sol7]cielo\nLa La La'],
   ['German notation', 'H7   Emi\nEbbe und Flut', '[H7]Ebbe [Emi]und Flut'],
+  ['an aside among the chords', 'G    C (let ring)\nHaul on', '[G]Haul [C]on [(let ring)]'],
+  ['a count of repeats', 'G    C  [x2]\nHaul on\nD  x 2', '[G]Haul [C]on [x2]\n[D] [x 2]'],
+  ['the chords around a mistyped one', 'G    Dsu4 Em\nHaul away now', '[G]Haul [Dsu4]away [Em]now'],
+  [
+    'runs whose label has no colon',
+    'Solo - G C\nOutro G D\n(Intro) C D',
+    'Solo - [G] [C]\nOutro [G] [D]\n(Intro) [C] [D]',
+  ],
+  [
+    'chords above a heading in capitals',
+    'G  C\nTAG\nD  G\nCHORUS 1A (2X)',
+    '[G] [C]\nTAG\n[D] [G]\nCHORUS 1A (2X)',
+  ],
+  [
+    'all but the fingerings',
+    'G   320003\nC: x-3-2-0-1-0\nG    C\nHaul on',
+    'G   320003\nC: x-3-2-0-1-0\n[G]Haul [C]on',
+  ],
+  ['a chord site’s markup', '[tab][ch]G[/ch]    [ch]C[/ch]\nHaul on[/tab]', '[G]Haul [C]on'],
   ['a cue among the words', 'G      C\nHaul [x2]', '[G]Haul [C][x2]'],
   [
     'a tab with its chords',
@@ -29,6 +48,7 @@ test.each([
 test.each([
   ['ChordPro', '[G]Haul away\nA\nlong way'],
   ['a lone A', 'A\nlong way down'],
+  ['backing vocals and road names', 'A (ooh ooh)\nlong way\n(Am I late)\nA1\nSolo a ti'],
   ['sung syllables', 'La La La\nDo Re Mi\nall the way home'],
   ['a marked tab or grid', '{sot}\nG    C\ne|--3--0--|\n{eot}\n{sog}\n| G | C |\n{eog}'],
 ])('leaves %s alone', (_, text) => {

@@ -12,6 +12,9 @@ interface PlainLine {
 
 const TAB_STRING = /^\s{0,8}(?:[A-Ha-h][#b]? ?[|:]{0,2}|\|)[-\d][-\dhpbrsx/\\~|().^* ]{7}/;
 const INLINE_CHORD = /\[[A-H][#b]?(?:m|\d|sus|\/|\])/;
+/** "G 320003" says how to finger a G, which is true in no other key. */
+const FINGERING = /^\s*[A-H]\S{0,10}[\s:=-]+(?:[x\d]-?){5}[x\d](?!\S)/i;
+const CHORD_SITE_MARKUP = /\[\/?(?:ch|tab)\]/g;
 
 function classify(text: string): PlainLine[] {
   let isInBlock = false;
@@ -22,7 +25,7 @@ function classify(text: string): PlainLine[] {
     }
     const trimmed = line.trim();
     const isChordPro = isInBlock || trimmed.startsWith('{') || isRemark(line) || INLINE_CHORD.test(line);
-    if (isChordPro || trimmed === '' || readHeading(trimmed))
+    if (isChordPro || trimmed === '' || readHeading(trimmed) || FINGERING.test(line))
       return { text: line, role: 'fixed', chords: null };
     if (TAB_STRING.test(line) && line.includes('--')) return { text: line, role: 'tab', chords: null };
     return { text: line, role: 'words', chords: readChordLine(line) };
@@ -42,7 +45,8 @@ function holdsChordLines(lines: PlainLine[], isChordPro: boolean): boolean {
 }
 
 /** A chart with its chords on lines above the words, rewritten as ChordPro. Null if it is not of that kind. */
-export function convertChordsAbove(text: string): string | null {
+export function convertChordsAbove(typed: string): string | null {
+  const text = typed.includes('[/ch]') ? typed.replace(CHORD_SITE_MARKUP, '') : typed;
   const lines = classify(text);
   if (!holdsChordLines(lines, INLINE_CHORD.test(text))) return null;
 

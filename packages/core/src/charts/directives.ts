@@ -27,7 +27,7 @@ const HIDDEN = new RegExp(
     'define|chord|diagrams|grid|g|no_grid|ng',
     '(?:text|chord|chorus|tab|grid|title|subtitle|comment|label|footer|toc)?_?(?:font|size|colou?r)',
     'columns?|col|column_break|colb|new_page|np|new_physical_page|npp|page_?(?:type|size|break)|titles',
-    'ccli.*|book|keywords?|tag|topic|sort(?:title|artist)|composer|lyricist|arranger|copyright|album|year',
+    'ccli.*|book|keywords?|tag|topic|sort(?:title|artist)|composer|lyricist|arranger|copyright|footer|album|year',
   ].join('|')})$`,
 );
 const SECTION_EDGE = /^(start|end).of.(.+)/;

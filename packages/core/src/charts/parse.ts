@@ -1,12 +1,11 @@
 import { ChartBuilder } from './ChartBuilder';
 import { blockKind, directivesIn, readDirective } from './directives';
 import { readHeading } from './headings';
-import { readOnSongLine, untaggedHeader } from './onSong';
+import { isTagged, readOnSongLine, untaggedHeader } from './onSong';
 import { isRemark, splitEnclosed, splitLines } from './source';
 import type { WrittenChart } from './types';
 
-/** Tags that have no meaning here, such as "Flow:", may stand among those of an OnSong header. */
-const ANY_TAG = /^[\w ]{1,20}: /;
+const isOneDirective = (line: string) => line[0] === '{' && /^\{[^{}]*\}$/.test(line);
 
 /** Whether the next section directive closes a tab or a grid. */
 function blockIsClosed(lines: string[], from: number): boolean {
@@ -31,7 +30,8 @@ class Parser {
       const trimmed = line.trim();
       if (trimmed === '') this.readBlank(lines, index);
       else if (isRemark(line)) continue;
-      else if (line.includes('{')) this.readDirectives(line);
+      else if (isOneDirective(trimmed)) this.applyDirective(trimmed.slice(1, -1));
+      else if (line.includes('{')) this.readMixed(line);
       else this.readText(line, trimmed);
     }
   }
@@ -43,24 +43,30 @@ class Parser {
     this.builder.addBlank();
   }
 
-  private readDirectives(line: string): void {
-    splitEnclosed(line, '{', '}').forEach((part, index) => {
-      if (index % 2 === 0) return this.readText(part, part.trim());
-      const directive = readDirective(part);
-      if (directive.kind === 'start') this.isInClosedBlock = false;
-      this.builder.apply(directive);
-    });
+  private readMixed(line: string): void {
+    splitEnclosed(line, '{', '}').forEach((part, index) =>
+      index % 2 === 0 ? this.readText(part, part.trim()) : this.applyDirective(part),
+    );
+  }
+
+  private applyDirective(inside: string): void {
+    const directive = readDirective(inside);
+    if (directive.kind === 'start') this.isInClosedBlock = false;
+    this.builder.apply(directive);
   }
 
   private readText(text: string, trimmed: string): void {
     const { builder } = this;
     if (trimmed === '') return;
-    if (builder.block) return builder.addText(builder.block, text.trimEnd());
+    if (builder.block === 'tab') return builder.addText('tab', text.trimEnd());
+    // A grid's chords need no brackets, but many people type them.
+    if (builder.block === 'grid')
+      return builder.addText('grid', splitEnclosed(text, '[', ']').join('').trimEnd());
     const tagged = this.isPastHeader ? null : readOnSongLine(trimmed);
     if (tagged) return builder.apply(tagged);
 
     const heading = readHeading(trimmed);
-    this.isPastHeader ||= heading !== null || !ANY_TAG.test(trimmed);
+    this.isPastHeader ||= heading !== null || !isTagged(trimmed);
     if (heading === null) builder.addLyric(trimmed);
     else builder.addHeading(heading);
   }

@@ -15,10 +15,13 @@ export const isRemark = (line: string) => line[0] === '#' && !/^#\d/.test(line);
 
 /** Where the next pair of brackets or braces opens, or -1. A half with no partner is passed over. */
 function nextPair(line: string, from: number, opener: string, closer: string): number {
+  const openerCode = opener.charCodeAt(0);
+  const closerCode = closer.charCodeAt(0);
   let open = line.indexOf(opener, from);
   for (let index = open + 1; open !== -1 && index < line.length; index++) {
-    if (line[index] === closer) return open;
-    if (line[index] === opener) open = index;
+    const code = line.charCodeAt(index);
+    if (code === closerCode) return open;
+    if (code === openerCode) open = index;
   }
   return -1;
 }

@@ -1,3 +1,4 @@
+import { RIGHT_TO_LEFT } from '../text';
 import { wordsOf } from './source';
 import type { LyricLine, Segment } from './types';
 
@@ -17,7 +18,6 @@ export interface GroupedLine {
   words: ChartWord[];
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LETTER = /\p{L}/u;
 // Thai, Lao, Tibetan, Burmese, Khmer, Chinese and Japanese.
 const UNSPACED = /[\u0e01-\u109f\u1780-\u17ff\u2e80-\u9fff\uf900-\ufaff\uff01-\uff9f]/;

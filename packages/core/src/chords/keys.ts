@@ -42,7 +42,7 @@ export function parseKey(text: string, notation: Notation = 'letters'): string |
   if (notation !== 'german' && STORED_KEY.test(text)) return text;
   const typed = text.trim();
   if (typed.length > LONGEST_TYPED_KEY) return null;
-  const match = TYPED_KEY.exec(typed.replace(/^\[\s*|\s*\]$/g, '').replace(/\s+/g, ' '));
+  const match = TYPED_KEY.exec(typed.replace(/^\[\s*|\s*\]$|^key of /gi, '').replace(/\s+/g, ' '));
   if (!match) return null;
   const [name, letter, sharp, flat, minor] = match;
   const accidental = sharp ? '#' : flat ? 'b' : '';

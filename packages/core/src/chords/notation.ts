@@ -11,15 +11,16 @@ function chordsAlone(text: string, notation: Notation): Chord[] {
   return tokens.some(isWord) ? [] : tokens.filter(isChord);
 }
 
+const isGerman = (text: string) =>
+  text.includes('H') && chordsAlone(text, 'german').some((chord) => chord.text.includes('H'));
+
 /** The notation of a chart, from its distinct brackets. A stray [La] among letters stays a word. */
 export function detectNotation(brackets: string[]): Notation {
   if (brackets.some((text) => SYLLABLE.test(text))) {
     const chords = brackets.flatMap((text) => chordsAlone(text, 'solfege'));
     if (chords.filter(isSolfege).length * 2 > chords.length) return 'solfege';
   }
-  const usesH = (text: string) => text.includes('H');
-  const isGerman = (text: string) => chordsAlone(text, 'german').some((chord) => usesH(chord.text));
-  return brackets.filter(usesH).some(isGerman) ? 'german' : 'letters';
+  return brackets.some(isGerman) ? 'german' : 'letters';
 }
 
 /** The tokens of a text that holds no words, in whichever notation reads it so. Null if none does. */

@@ -18,7 +18,8 @@ const WORD = new RegExp(`[^${SEPARATORS}]+`, 'y');
 const DIRECTION =
   /^(?:[x×]\d*|\d+[x×]?|hold|stop|break|riff|fill|barre?|bars|bass|chord|shape|muted?|once|twice|tacet|then|to|or)$/i;
 const ALSO_A_WORD = /^(?:[AE]s?|Des|Do|Re|Mi|Fa|Sol|La|Si)$/i;
-const LETTERED_THING = /^(?:part|section|verse|chorus|bridge|riff|pattern|figure|theme|tune|plan|teil)$/i;
+const LETTERED_THING =
+  /^(?:part|section|verse|chorus|bridge|riff|pattern|figure|theme|tune|plan|teil|(?:ch|vs?|br)\.)$/i;
 
 function matchAt(pattern: RegExp, text: string, index: number) {
   pattern.lastIndex = index;
