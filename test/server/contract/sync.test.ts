@@ -130,6 +130,36 @@ onBothBackends('sync', { limits }, (server) => {
     expect(edited).toMatchObject({ lyrics: 'Two', notes: 'Capo 2' });
   });
 
+  test('notes that are sent back without their history do not multiply their conflict copies', async () => {
+    const song = aSong({ lyrics: 'One', notes: 'Capo 2' });
+    await pushSong('phone', song);
+    const { notes } = await pushSong('script', { ...song, lyrics: 'Two', updatedAt: at(1) });
+    await pushSong('tablet', { id: song.id, title: song.title, lyrics: 'Three', updatedAt: at(2) });
+    const echoed = await pushSong('script', { id: song.id, title: 'Renamed', notes, updatedAt: at(3) });
+    expect(echoed.notes).toBe('Capo 2\n\nConflict copy\nOne\n\nConflict copy\nTwo');
+  });
+
+  test('an item keeps the fields that a push leaves out, and loses those sent as null', async () => {
+    const setlist = aSetlist();
+    const [first, last] = itemsOf(setlist, [aSong(), aSong()]);
+    const pause = { id: randomUUID(), setlistId: setlist.id, position: 1, type: 'break' };
+    const detailed = [
+      { ...first, note: 'Drums start', transpose: 2, capo: 3 },
+      { ...pause, breakSec: 900 },
+      { ...last, position: 2, note: 'Segue' },
+    ];
+    await me.push({ setlists: [setlist], items: detailed });
+    const { body } = await me.push({
+      setlists: [{ ...setlist, updatedAt: at(1) }],
+      items: [{ ...last, position: 0, note: null }, pause, { ...first, position: 2 }],
+    });
+    expect(body.items).toMatchObject([
+      { id: last.id, note: null },
+      { breakSec: 900 },
+      { id: first.id, note: 'Drums start', transpose: 2, capo: 3 },
+    ]);
+  });
+
   test('two lyrics under one updatedAt are both kept', async () => {
     const song = aSong({ lyrics: 'Two' });
     await pushSong('script', song);

@@ -1,5 +1,6 @@
-import { fromWire, type Push, type PushAnswer, type WireItem } from '@downstage/core/api';
+import { fromWire, type Push, type PushAnswer } from '@downstage/core/api';
 import {
+  byId,
   mergeRecords,
   RECORD_KINDS,
   sameVersion,
@@ -10,6 +11,7 @@ import {
 import { signedOut } from '../auth/tokens';
 import type { Context } from '../context';
 import type { LibraryPart, RecordRow } from '../stores';
+import { completePush } from './plainPushes';
 import { refusal } from './refusals';
 import { answerWith, recordsIn } from './rows';
 
@@ -23,31 +25,15 @@ const idsToRead = (push: Push) => [
   ),
 ];
 
-/** An item keeps the title that it was stored with, so that repeating a push changes nothing. */
-function withSongTitles(push: Push, stored: RecordSet): Push {
-  const songTitles = new Map([...stored.songs, ...(push.songs ?? [])].map(({ id, title }) => [id, title]));
-  const storedItems = new Map(stored.setlists.flatMap(({ items }) => items).map((item) => [item.id, item]));
-  function titleFor({ id, songId }: WireItem) {
-    const item = storedItems.get(id);
-    return (
-      (item?.type === 'song' && item.songId === songId && item.songTitle) || songTitles.get(songId ?? '')
-    );
-  }
-  return {
-    ...push,
-    items: push.items?.map((item) => ({ ...item, songTitle: item.songTitle ?? titleFor(item) })),
-  };
-}
-
 /** Merges a push into what is stored. Only a record that ends up different gets a row, and so a new stamp. */
 function merge(push: Push, found: LibraryPart, now: number): { merged: RecordSet; rows: RecordRow[] } {
   const stored = recordsIn(found.rows);
-  const pushed = fromWire(withSongTitles(push, stored), now);
+  const pushed = fromWire(completePush(push, stored), now);
   const firstStamp = Math.max(now, found.totals.lastStamp + 1);
   const rows: RecordRow[] = [];
 
   function mergeKind<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[] {
-    const before = new Map<string, RecordOf<Kind>>(stored[kind].map((record) => [record.id, record]));
+    const before = byId<RecordOf<Kind>>(stored[kind]);
     const after = new Map<string, RecordOf<Kind>>();
     for (const record of pushed[kind]) {
       const known = after.get(record.id) ?? before.get(record.id) ?? record;

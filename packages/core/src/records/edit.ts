@@ -64,7 +64,7 @@ export function createRecord<Kind extends RecordKind>(
   return editRecord(kind, { ...KIND_RULES[kind].blank, id, history: NO_HISTORY }, fields, author);
 }
 
-/** The spec's `updatedAt`, in milliseconds. */
+/** A record's `updatedAt`, in milliseconds. */
 export function lastEditedAt({ stamps }: History): number {
   return Object.values(stamps).reduce((latest, stamp) => Math.max(latest, stamp.at), 0);
 }

@@ -1,8 +1,9 @@
+export { byId } from './byId';
 export { createRecord, editRecord, lastEditedAt, type Author } from './edit';
 export * from './fieldSchemas';
 export { RECORD_KINDS } from './kinds';
 export { LIMITS } from './limits';
 export { mergeRecords, sameVersion } from './merge';
-export { shownNotes } from './notes';
+export { shownNotes, typedNotes } from './notes';
 export type * from './types';
 export * from './formReading';

@@ -3,20 +3,18 @@ import type { CommonFields, ConflictCopy, History } from './types';
 const HEADING = 'Conflict copy';
 const GAP = '\n\n';
 
-const copiesAsText = (copies: ConflictCopy[]) =>
-  copies
-    .filter((copy) => copy.text)
-    .map((copy) => `${HEADING}\n${copy.text}`)
-    .join(GAP);
+const blocksOf = (copies: ConflictCopy[]) =>
+  copies.filter((copy) => copy.text).map((copy) => `${HEADING}\n${copy.text}`);
 
 /** The notes as the user sees and edits them: what was typed, then the conflict copies. */
 export function shownNotes({ notes, history }: CommonFields & { history: History }): string {
-  return [notes, copiesAsText(history.copies)].filter(Boolean).join(GAP);
+  return [notes, ...blocksOf(history.copies)].filter(Boolean).join(GAP);
 }
 
-/** The inverse of `shownNotes`. */
+/** The inverse of `shownNotes`, also for notes that were shown before some of the copies were made. */
 export function typedNotes(shown: string, copies: ConflictCopy[]): string {
-  const tail = copiesAsText(copies);
-  if (shown === tail) return '';
-  return tail && shown.endsWith(GAP + tail) ? shown.slice(0, -(GAP + tail).length) : shown;
+  return blocksOf(copies).reduceRight((text, block) => {
+    if (text === block) return '';
+    return text.endsWith(GAP + block) ? text.slice(0, -(GAP + block).length) : text;
+  }, shown);
 }
