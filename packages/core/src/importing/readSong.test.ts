@@ -36,7 +36,7 @@ describe('a length', () => {
       `3'30"`,
       '3′30″',
     ],
-    ...['210 s', ' ３：３０ '],
+    ...['0h 3m 30s', '3m 30s 0ms', '3h 30m', '210 s', ' ３：３０ '],
   ])('reads %s as three and a half minutes', (durationSec) => {
     expect(read({ durationSec })).toMatchObject({ song: { durationSec: 210 }, warnings: [] });
   });
@@ -79,6 +79,7 @@ it.each([
   ['Cmin', 'Cm'],
   ['F♯ minor', 'F#m'],
   ['b flat', 'Bb'],
+  ['Key of G', 'G'],
   [' G major ', 'G'],
 ])('reads the key %s', (key, name) => {
   expect(read({ key }).song.key).toBe(name);
@@ -96,6 +97,13 @@ it.each([
   const { song, warnings } = read({ [field]: text, notes: 'Count in' });
   expect(song).toMatchObject({ title: 'Tin Roof', [field]: null, notes: `Count in\n${label}: ${text}` });
   expect(warnings).toEqual([expect.stringContaining(`“${text}”`)]);
+});
+
+it('warns of a bare length that was probably meant as minutes', () => {
+  expect(read({ durationSec: '4' })).toMatchObject({
+    song: { durationSec: 4 },
+    warnings: ['“Tin Roof” is read as 4 seconds long. For minutes, write 4:00.'],
+  });
 });
 
 it('refuses a song that breaks a field’s rule', () => {

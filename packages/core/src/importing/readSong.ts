@@ -1,6 +1,6 @@
 import { parseKey } from '../chords';
 import { LIMITS, problemWith, songFieldSchemas } from '../records';
-import { shorten } from '../text';
+import { countOf, shorten } from '../text';
 import { formatLength } from '../time';
 import { FIELD_LABELS, type ImportField, type Reading, type SongDetails } from './types';
 import { readLength, readTempo, type LengthUnit } from './values';
@@ -9,6 +9,8 @@ import { readLength, readTempo, type LengthUnit } from './values';
 export type WrittenSong = Record<ImportField, string>;
 
 const LONGEST_DETAIL = 40;
+/** A bare number is seconds, but one this small was probably meant as minutes. */
+const FEW_SECONDS = /^\s*(?:[1-9]|1[0-5])\s*$/;
 
 const EXPECTED: Record<keyof SongDetails, string> = {
   key: 'a key such as G, Bb or F#m',
@@ -48,6 +50,10 @@ export function readSong(written: WrittenSong, unit: LengthUnit = 'seconds'): Re
     lyrics: written.lyrics,
     notes: notes.join('\n'),
   };
+  if (unit === 'seconds' && FEW_SECONDS.test(written.durationSec))
+    warnings.push(
+      `${quoted(title)} is read as ${countOf(song.durationSec ?? 0, 'second')} long. For minutes, write ${song.durationSec}:00.`,
+    );
   const error =
     problemWith(songFieldSchemas.title, song.title) ??
     problemWith(songFieldSchemas.artist, song.artist) ??

@@ -9,7 +9,9 @@ export const SAVE_CHART_AS_UTF8 = `${UNREADABLE} In a text editor, choose Save A
 export const hasUnreadableLetters = (text: string) => text.includes('\ufffd') || text.includes('\0');
 
 /** Lyrics as ChordPro, without blank space around them. Those past the limit are left to be refused. */
-export function asChordPro(text: string): string {
+export function asChordPro(typed: string): string {
+  // Planning Center writes these directives without their braces.
+  const text = typed.includes('_BREAK') ? typed.replace(/^(?:COLUMN|PAGE)_BREAK\b/gm, '{$&}') : typed;
   const isWorthReading = text !== '' && text.length <= LIMITS.lyricsBytes;
   return ((isWorthReading && convertChordsAbove(text)) || text).trim();
 }

@@ -19,6 +19,11 @@ const CLOCK = /^(?:[\d./-]*1899[\d./-]*[ t])?(\d+)((?::\d\d){1,2})([.,]\d+)? ?(?
 const SPELT_OUT =
   /^(?:(\d+) ?(?:m|mins?|minutes?|['’′])\.? ?)?(?:(\d+) ?(?:s|secs?|seconds?|["”]|''|′′)?\.?)?$/;
 
+/** Numbers writes a duration as "0h 3m 30s", and may add milliseconds. */
+const IN_UNITS = /^(?:(\d+)h )?([0-5]?\d)m(?: ([0-5]?\d)s)?(?: \d+ms)?$/;
+const asClock = (_: string, hours = '0', minutes = '', seconds = '') =>
+  `${hours}:${minutes.padStart(2, '0')}:${seconds.padStart(2, '0')}`;
+
 /** A spreadsheet takes a typed 3:30 for half past three, and saves it as 3:30:00 or 03:30:00 AM. */
 function readClock([, first = '', rest = '', fraction = '.0', half]: RegExpExecArray): number | null {
   const lead = half ? (Number(first) % 12) + (half === 'p' ? 12 : 0) : Number(first);
@@ -38,7 +43,10 @@ function readBareNumber(text: string, unit: LengthUnit): number | null {
 
 /** Seconds from "210", "3:30", "3m 30s" and whatever a spreadsheet makes of them. */
 export function readLength(text: string, unit: LengthUnit): number | null {
-  const lower = text.toLowerCase().replace(/^(\d) (\d{3})$/, '$1$2');
+  const lower = text
+    .toLowerCase()
+    .replace(/^(\d) (\d{3})$/, '$1$2')
+    .replace(IN_UNITS, asClock);
   if (/^\d+([.,]\d+)?$/.test(lower)) return readBareNumber(lower, unit);
   const clock = CLOCK.exec(lower);
   if (clock) return readClock(clock);

@@ -9,14 +9,15 @@ export type Columns = Partial<Record<ImportField, number>>;
 
 /** Folded and without spaces, the surest first: beside "Title", a "Track" column holds numbers. */
 const NAMES: Record<ImportField, string> = {
-  title: `title songtitle songname tracktitle trackname titles titel titre titulo titolo tytul nazev song songs
+  title: `title songtitle songname tracktitle trackname nameofsong titles titel titre titulo titolo tytul nazev song songs
     tune tunename hymn piece lied chanson cancion canzone name track`,
   artist: `artist artistname artists artistnames originalartist artistband bandartist band bandname performer
-    singer interpret kunstler artiste artista artiest interprete author authors composer writer by`,
-  key: 'key songkey ourkey keysignature defaultkey originalkey origkey keys tonart tonalite tonalidad tonalita toonsoort tono',
+    performedby singer interpret kunstler artiste artista artiest interprete author authors composer writer by`,
+  key: `key songkey ourkey musicalkey keysignature chordchartkey defaultkey originalkey origkey keys tonart
+    tonalite tonalidad tonalita toonsoort tono`,
   tempoBpm: 'bpm tempobpm beatsperminute tempo songtempo',
   durationSec: `duration length songlength songduration tracklength trackduration runningtime runtime playtime
-    totaltime dauer lange duree duracion duracao durata duur time seconds minutes mins`,
+    approxlength totaltime dauer lange duree duracion duracao durata duur time seconds minutes mins`,
   lyrics: `lyrics lyric songlyrics chordpro lyricschords chordslyrics lyricsandchords chordsandlyrics words
     songtext liedtext paroles letra testo chordchart chart text chords`,
   notes: 'notes note songnotes comments comment remarks remark memo notizen bemerkungen notas remarques',
@@ -35,7 +36,8 @@ const wordsOf = (heading: string) => foldText(heading.replace(/([a-z])([A-Z])/g,
 function meaningOf(heading: string) {
   // "Song #" numbers the songs.
   if (heading.length > LONGEST_HEADING || heading.trimEnd().endsWith('#')) return undefined;
-  const words = wordsOf(heading.replace(/[([].*/s, ''));
+  // Planning Center lists a song's details under its first arrangement.
+  const words = wordsOf(heading.replace(/[([].*/s, '')).replace(/^arrangement (1 )?/, '');
   return KNOWN.get(words.replaceAll(' ', '')) ?? KNOWN.get(words.replace(UNIT, '').replaceAll(' ', ''));
 }
 

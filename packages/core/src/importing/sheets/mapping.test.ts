@@ -10,6 +10,11 @@ import {
 import { columnChoices, mapColumn, unusedColumnsNote } from './mapping';
 
 it.each([
+  ['Name of Song,Performed By,Musical Key,Approx. Length', { title: 0, artist: 1, key: 2, durationSec: 3 }],
+  [
+    'Title,Arrangement 1 Name,Arrangement 1 BPM,Arrangement 1 Length,Arrangement 1 Keys,Arrangement 1 Chord Chart,Arrangement 2 BPM',
+    { title: 0, tempoBpm: 2, durationSec: 3, key: 4, lyrics: 5 },
+  ],
   ['Track,Title,Composer,Artist', { title: 1, artist: 3 }],
   ['Song #,Name,Time Signature,Time', { title: 1, durationSec: 3 }],
   ['Title,Original Key,Key,Tempo,BPM', { title: 0, key: 2, tempoBpm: 4 }],
@@ -19,6 +24,25 @@ it.each([
   ],
 ])('guesses the columns of %s', (headings, columns) => {
   expect(sourceOf('songs.csv', `${headings}\n`).mapping).toEqual({ hasHeadings: true, columns });
+});
+
+it.each([
+  [
+    ['8:00 PM', '8:05 PM', '8:09 PM'],
+    [null, null, null],
+  ],
+  [
+    ['20:00', '20:05', '20:09'],
+    [null, null, null],
+  ],
+  [
+    ['3:00', '4:00', '8:00'],
+    [180, 240, 480],
+  ],
+])('tells start times from lengths under "Time": %j', (times, lengths) => {
+  const rows = times.map((time, index) => `${time},Tune ${index}\n`).join('');
+  const songs = songsOf(planFiles({ 'songs.csv': `Time,Song\n${rows}` }));
+  expect(songs.map(({ durationSec }) => durationSec)).toEqual(lengths);
 });
 
 it('takes the unit of a length from its heading', () => {

@@ -3,6 +3,7 @@ import { shorten } from '../../text';
 import { EXTRAS_HEADING } from '../ownFormat';
 import { oneLine } from '../readSong';
 import type { ImportField } from '../types';
+import { readLength } from '../values';
 import { columnsNamedBy, type Columns } from './headings';
 import { isFilled, type Row } from './rows';
 import type { Sheet } from './sheet';
@@ -48,12 +49,23 @@ function columnsByContent(sheet: Sheet): Columns {
   return columns;
 }
 
+/** Seven o'clock, when it is read as a length. */
+const EARLIEST_START = 7 * 60;
+
+/** "Time" may say when each song starts: 8:00, 8:04, 8:09. */
+function holdsStartTimes(sheet: Sheet, column: number): boolean {
+  const times = samplesOf(sheet.rows.slice(1, SAMPLE_ROWS), column).flatMap(
+    (cell) => readLength(oneLine(cell), 'seconds') ?? [],
+  );
+  return times.length > 2 && times.every((time, index) => time >= (times[index - 1] ?? EARLIEST_START));
+}
+
 export function guessMapping(sheet: Sheet): ColumnMapping {
   const hasHeadings = sheet.knownHeadings > 0;
-  return {
-    hasHeadings,
-    columns: hasHeadings ? columnsNamedBy(sheet.rows[0]?.cells ?? []) : columnsByContent(sheet),
-  };
+  const headings = (sheet.rows[0]?.cells ?? []).map((heading, column) =>
+    /^\s*time\s*$/i.test(heading) && holdsStartTimes(sheet, column) ? '' : heading,
+  );
+  return { hasHeadings, columns: hasHeadings ? columnsNamedBy(headings) : columnsByContent(sheet) };
 }
 
 /** Gives a column to a field, taking it from any other. Null leaves the field out. */
