@@ -1,7 +1,9 @@
 import { addRecord } from '@downstage/client/library';
+import { saveSong } from '@downstage/client/songs';
 import { syncAutomatically } from '@downstage/client/sync';
 import { afterEach, expect, it, vi } from 'vitest';
-import { openTestClient } from '../support/testClient';
+import { aSong } from '../server/support/api';
+import { openTestClient, pickedFile } from '../support/testClient';
 
 afterEach(() => vi.useRealTimers());
 
@@ -15,18 +17,31 @@ const EMPTY_PAGE = {
 };
 const answer = (status, body) => ({ ok: status < 300, status, text: async () => JSON.stringify(body) });
 
-/** A signed-in client on a fake clock, whose server echoes pushes and has nothing new. */
+/** The cursor counts one millisecond for each song that has been pulled. */
+function pageOf(songs, url) {
+  const query = new URLSearchParams(url.split('?')[1]);
+  const start = Date.parse(query.get('since') ?? EMPTY_PAGE.cursor);
+  const rest = songs.slice(start - Date.parse(EMPTY_PAGE.cursor));
+  const page = rest.slice(0, query.get('limit') ?? 500);
+  const cursor = new Date(start + page.length).toISOString();
+  return { ...EMPTY_PAGE, songs: page, cursor, more: page.length < rest.length };
+}
+
+/** A signed-in client on a fake clock, whose server echoes pushes, offers `world.songs` and refuses files. */
 async function syncingClient() {
-  const world = { calls: [], mode: 'up' };
+  const world = { calls: [], mode: 'up', songs: [] };
   const client = await openTestClient({
+    now: () => Date.now(),
     network: { watch: (listener) => ((world.setOnline = listener), () => undefined) },
     async fetch(url, { method, body }) {
       if (url.includes('/auth/')) return answer(200, { token: 't', user: { id: 'u' } });
-      world.calls.push({ method, at: Date.now() });
-      const isTooMuch = world.mode === 'weak' && body?.length > 8000;
+      world.calls.push({ method, url, at: Date.now() });
+      if (url === '/files') return answer(413, { message: 'Your storage is full.' });
+      const records = method === 'GET' ? pageOf(world.songs, url) : JSON.parse(body);
+      const isTooMuch = world.mode === 'weak' && JSON.stringify(records).length > 8000;
       if (world.mode === 'silent' || isTooMuch) return new Promise(() => undefined);
       if (world.mode === 'down') return answer(503, { message: 'Busy.' });
-      return answer(200, method === 'GET' ? EMPTY_PAGE : JSON.parse(body));
+      return answer(200, records);
     },
   });
   await client.account.signIn({ mode: 'signIn', email: 'a@example.com', password: 'p' });
@@ -76,9 +91,27 @@ it('reaches a server that the system wrongly calls offline', async () => {
 it('backs up a large library over a connection on which large requests time out', async () => {
   const { client, world, edit, callsDuring } = await syncingClient();
   world.mode = 'weak';
-  await Promise.all(Array.from({ length: 100 }, edit));
+  await Promise.all(Array.from({ length: 400 }, edit));
   await callsDuring(600_000);
   expect((await client.library.pendingIds()).songs).toEqual([]);
+});
+
+it('fetches a large library over a connection on which large answers time out', async () => {
+  const { client, world, callsDuring } = await syncingClient();
+  world.mode = 'weak';
+  world.songs = Array.from({ length: 400 }, () => aSong());
+  await callsDuring(600_000);
+  expect(client.library.store.getState().songs.size).toBe(400);
+});
+
+it('sends a refused file less and less often, and at once when asked to sync', async () => {
+  const { client, callsDuring } = await syncingClient();
+  const uploadsDuring = async (ms) => (await callsDuring(ms)).filter(({ url }) => url === '/files').length;
+  await saveSong(client, null, { title: 'A' }, { pdf: pickedFile('a.pdf', '%PDF-1.7') });
+  await uploadsDuring(3600_000);
+  expect(await uploadsDuring(3600_000)).toBe(2);
+  await client.sync.syncNow();
+  expect(await uploadsDuring(10)).toBe(1);
 });
 
 it('stops looking in the background and syncs on return', async () => {

@@ -1,7 +1,10 @@
+import { signOutAndClear } from '@downstage/client/account';
+import { songToForm } from '@downstage/core/songs';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { readDraft, writeDraft } from '../../packages/client/src/songs/drafts';
 import { aSong, PASSWORD } from '../server/support/api';
 import { serverForTests } from '../server/support/backends';
-import { newDevice, syncInTurn } from './support/devices';
+import { newDevice, syncCardOn, syncInTurn } from './support/devices';
 
 const server = serverForTests();
 const titlesIn = async (account) => (await account.pull()).songs.map(({ title }) => title).sort();
@@ -22,6 +25,9 @@ async function switchTo({ email }, choice) {
   await phone.signIn(email, { onOtherAccount });
   return onOtherAccount;
 }
+
+const leaveDraft = ({ services }) =>
+  writeDraft(services.preferences, null, { opened: null, texts: { ...songToForm(null), lyrics: 'Private' } });
 
 describe('accounts never mix', () => {
   test('songs made without an account join the first one that signs in', async () => {
@@ -49,6 +55,34 @@ describe('accounts never mix', () => {
     expect(await switchTo(first, 'remove')).not.toHaveBeenCalled();
     await syncInTurn(phone);
     expect(await titlesIn(first)).toEqual(['First’s', 'Made offline', 'Signed out']);
+  });
+
+  test('another server is asked about too, even when it reports the same user', async () => {
+    const onOtherAccount = vi.fn(async () => 'cancel');
+    phone.onNext('POST /elsewhere', () => Response.json({ token: 'other', user: first.user }));
+    expect(await phone.signIn(first.email, { serverUrl: '/elsewhere', onOtherAccount })).toBe(false);
+    expect(onOtherAccount).toHaveBeenCalledOnce();
+  });
+
+  test('an unsaved song is asked about, and removed, even when it is all that the device holds', async () => {
+    await phone.account.signOut({ wipe: true });
+    await phone.signIn(first.email);
+    leaveDraft(phone);
+    expect(await switchTo(second, 'remove')).toHaveBeenCalledOnce();
+    expect(await readDraft(phone.services.preferences, null)).toBeUndefined();
+  });
+
+  test('an editor that outlives its library cannot save into the next account', async () => {
+    const save = await phone.openEditor(await phone.addSong({ title: 'Private' }));
+    await switchTo(second, 'remove');
+    await expect(save({ lyrics: 'One more line' })).rejects.toThrow('no longer on this device');
+    await syncInTurn(phone);
+    expect(await titlesIn(second)).toEqual(['Second’s']);
+  });
+
+  test('one account’s last sync is not shown for the next', async () => {
+    await phone.signIn(second.email, { onOtherAccount: async () => 'copy' });
+    expect(syncCardOn(phone).lastSync).toBe('Not synced yet');
   });
 
   test.each(['POST /sync', 'GET /sync'])(
@@ -91,4 +125,21 @@ test('songs kept after deleting the account join the next one without a question
   await phone.signIn(second.email);
   await syncInTurn(phone);
   expect(await titlesIn(second)).toEqual(['First’s', 'Made offline', 'Second’s']);
+});
+
+test('signing out of the website asks before it throws an unsaved song away', async () => {
+  leaveDraft(phone);
+  const confirm = vi.spyOn(phone.questions, 'confirm').mockResolvedValue(false);
+  expect(await signOutAndClear(phone)).toBe(false);
+  expect(confirm.mock.calls[0][0].message).toContain('1 change is not backed up');
+});
+
+test('signing in again never takes a song from under its open editor', async () => {
+  for (let count = 0; count < 60; count++) await phone.addSong({ title: 'Anthem' });
+  const song = await phone.addSong({ title: 'Zephyr' });
+  await phone.library.openSong(song);
+  const wasThere = new Set();
+  phone.library.store.subscribe(({ songs, opened }) => wasThere.add(songs.has(song) && opened.has(song)));
+  await phone.signIn(first.email);
+  expect([...wasThere]).toEqual([true]);
 });

@@ -1,3 +1,4 @@
+import { changeRecords } from '@downstage/client/library';
 import { beforeEach, expect, test } from 'vitest';
 import { keepHouse } from '../../apps/server/src/housekeeping';
 import { DAY } from '../../apps/server/src/limits';
@@ -6,7 +7,15 @@ import { anMp3 } from '../server/support/api';
 import { serverForTests } from '../server/support/backends';
 import { until } from '../server/support/processes';
 import { pickedFile } from '../support/testClient';
-import { answerWith, loseAnswer, newDevice, syncInTurn, trackOn, twoDevices } from './support/devices';
+import {
+  answerWith,
+  loseAnswer,
+  newDevice,
+  syncCardOn,
+  syncInTurn,
+  trackOn,
+  twoDevices,
+} from './support/devices';
 
 const server = serverForTests();
 const mp3 = anMp3(20);
@@ -138,4 +147,56 @@ test('a download that ends after the library was wiped leaves no file on the dev
   });
   await syncInTurn(tablet);
   expect([...tablet.files.keys()]).toEqual([]);
+});
+
+test('of two files that replace one at the same time, the loser stops taking room', async () => {
+  await syncInTurn(phone, website);
+  const [saveOnPhone, saveOnWebsite] = [await phone.openEditor(song), await website.openEditor(song)];
+  const winner = anMp3(20);
+  await saveOnPhone({}, { mp3: pickedFile('Take 2.mp3', anMp3(20)) });
+  await saveOnWebsite({}, { mp3: pickedFile('Take 3.mp3', winner) });
+  await syncInTurn(phone);
+  const { remoteKey } = (await trackOn(phone, song)).attachment;
+
+  await syncInTurn(website, phone);
+  for (const days of [0, 30]) await keepHouse(server.stores, Date.now() + days * DAY);
+  expect(await server.stores.media.sizeOf(remoteKey)).toBeUndefined();
+  expect(await bytesOnNewPhone()).toEqual(winner);
+});
+
+test('a file that its song still names is kept, sent and fetched, even when marked deleted', async () => {
+  await changeRecords(phone.library, 'attachments', [(await phone.song(song)).audioId], { deleted: true });
+  for (const days of [0, 2]) {
+    phone.clockErrorMs = days * DAY;
+    await syncInTurn(await phone.restart());
+  }
+  expect((await trackOn(phone, song)).bytes).toEqual(mp3);
+  expect(await bytesOnNewPhone()).toEqual(mp3);
+});
+
+test('a leftover file that is cleared at launch is fetched again once a song needs it', async () => {
+  await syncInTurn(phone);
+  const tablet = await newDevice(server);
+  for (const [path, bytes] of phone.files) tablet.files.set(path, bytes);
+  await tablet.restart();
+  await until(async () => (await tablet.services.preferences.get('strayFiles'))?.includes('.mp3'));
+  tablet.clockErrorMs = 2 * DAY;
+  await tablet.restart();
+  await until(() => tablet.files.size === 0);
+
+  await tablet.signIn(email);
+  await syncInTurn(tablet);
+  expect((await trackOn(tablet, song)).bytes).toEqual(mp3);
+});
+
+test('a library copied into another account is not backed up until its files are', async () => {
+  await syncInTurn(phone);
+  await phone.signIn((await server.newAccount()).email, { onOtherAccount: async () => 'copy' });
+  phone.onNext('HEAD /files', loseAnswer);
+  await phone.sync.syncNow();
+  expect(syncCardOn(phone)).toMatchObject({ title: 'Sync pending', detail: '1 change waiting' });
+
+  await syncInTurn(phone);
+  expect(syncCardOn(phone).title).toBe('Backed up');
+  expect(syncCardOn(await phone.restart()).title).toBe('Backed up');
 });

@@ -45,9 +45,11 @@ describe('sync never disturbs the stage', () => {
   test('a large sync moves a few records at a time on stage, and the rest on leaving it', async () => {
     const songCount = (device) => device.library.store.getState().songs.size;
     for (let count = 0; count < 60; count++) await Promise.all([phone.addSong(), website.addSong()]);
+    const { lastSyncAt } = phone.settings.store.getState();
     const leave = phone.sync.goGently();
     for (const device of [website, phone, website]) await device.sync.syncNow();
     expect([songCount(phone), songCount(website)]).toEqual([62 + 16, 62 + 16]);
+    expect(phone.settings.store.getState().lastSyncAt).toBe(lastSyncAt);
 
     leave();
     await expect.poll(() => songCount(phone), { timeout: 30_000 }).toBe(122);

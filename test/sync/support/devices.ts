@@ -1,10 +1,11 @@
 import { useFileStatus } from '@downstage/client/attachments';
 import { changeRecords } from '@downstage/client/library';
 import { saveSong } from '@downstage/client/songs';
+import { useSyncStatus } from '@downstage/client/sync';
 import { shownNotes } from '@downstage/core/records';
 import { newEmail, PASSWORD } from '../../server/support/api';
 import { createTestDevice } from '../../support/testClient';
-import { mountHook } from './mountHook';
+import { readHook } from './mountHook';
 
 let lastTick = 0;
 /** The true time, which never reads the same twice, so that "later" in a story is always later. */
@@ -94,11 +95,11 @@ export async function twoDevices(server) {
 /** What a screen shows about a song's MP3, and the bytes that the device has of it. */
 export async function trackOn(device, songId) {
   const { audioId } = await device.song(songId);
-  const hook = mountHook(device, () => useFileStatus(audioId));
-  hook.unmount();
   const bytes = device.files.get(`${audioId}.mp3`);
-  return { ...hook.current, bytes: bytes && Buffer.from(bytes) };
+  return { ...readHook(device, () => useFileStatus(audioId)), bytes: bytes && Buffer.from(bytes) };
 }
+
+export const syncCardOn = (device) => readHook(device, useSyncStatus);
 
 export async function loseAnswer(send) {
   await (await send()).text();

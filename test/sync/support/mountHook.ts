@@ -14,3 +14,9 @@ export function mountHook(client, useHook) {
   act(() => void (tree = create(createElement(ClientContext, { value: client }, createElement(Screen)))));
   return hook;
 }
+
+export function readHook(client, useHook) {
+  const hook = mountHook(client, useHook);
+  hook.unmount();
+  return hook.current;
+}

@@ -1,10 +1,5 @@
-import {
-  asWritten,
-  byId,
-  createLyricSearch,
-  createQueue,
-  type LibraryStorage,
-} from '@downstage/client/storage';
+import { asWritten, createLyricSearch, createQueue, type LibraryStorage } from '@downstage/client/storage';
+import { byId } from '@downstage/core/records';
 import type { SqlDriver } from './driver';
 import { migrate } from './migrations';
 import { readAll, readLink, readPendingIds, readRecords, readSearchEntries, readSummaries } from './reads';

@@ -1,3 +1,5 @@
+import { isInUse } from '@downstage/core/attachments';
+import { byId } from '@downstage/core/records';
 import { DAY, LONGEST_REQUEST_MS, MINUTE } from '../limits';
 import type { FileEntry, Stores } from '../stores';
 import { recordsIn } from '../sync/rows';
@@ -15,15 +17,11 @@ export async function removeOwnerlessFiles(stores: Stores): Promise<void> {
   for (const { key } of await stores.files.ownedBy(null)) await removeFile(stores, key);
 }
 
-/** A deleted attachment still counts while its song names it, because the song can be restored. */
 async function keysInUse({ records }: Stores, ownerId: string): Promise<Set<string | null>> {
   const { attachments } = recordsIn(await records.list(ownerId, 'attachments'));
   const songIds = attachments.filter(({ deleted }) => deleted).map(({ songId }) => songId);
-  const { songs } = recordsIn(await records.list(ownerId, 'songs', songIds));
-  const named = new Set(songs.flatMap(({ audioId, pdfId }) => [audioId, pdfId]));
-  return new Set(
-    attachments.filter(({ id, deleted }) => !deleted || named.has(id)).map(({ remoteKey }) => remoteKey),
-  );
+  const songs = byId(recordsIn(await records.list(ownerId, 'songs', songIds)).songs);
+  return new Set(attachments.filter((one) => isInUse(one, songs)).map(({ remoteKey }) => remoteKey));
 }
 
 async function sweepAccount(stores: Stores, ownerId: string, now: number): Promise<void> {

@@ -1,6 +1,5 @@
 import {
   asWritten,
-  byId,
   createLyricSearch,
   type IndexedSong,
   type LibraryStorage,
@@ -9,7 +8,7 @@ import {
   type StoredSummary,
 } from '@downstage/client/storage';
 import { byTitle } from '@downstage/core/library';
-import { RECORD_KINDS } from '@downstage/core/records';
+import { byId, RECORD_KINDS } from '@downstage/core/records';
 import { openMigrated } from './migrations';
 import { readLink, readPendingIds, readRecords, readSummaries } from './reads';
 import type { LooseKind } from './schema';

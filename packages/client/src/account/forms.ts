@@ -27,7 +27,14 @@ export function useSignInForm(mode: SignInMode) {
       client.account.signIn({
         ...typed,
         mode,
-        onOtherAccount: (previous) => askAboutOtherLibrary(client, previous.email, typed.email),
+        onOtherAccount: ({ email }) =>
+          link && link.serverUrl !== typed.serverUrl
+            ? askAboutOtherLibrary(
+                client,
+                `${email} on ${link.serverUrl}`,
+                `${typed.email} on ${typed.serverUrl}`,
+              )
+            : askAboutOtherLibrary(client, email, typed.email),
       }),
   });
 }

@@ -4,7 +4,7 @@ import { hasStatus, request, requireField, type Address } from '../api';
 import type { Library } from '../library';
 import type { ClientServices } from '../services';
 import type { Settings } from '../settings/openSettings';
-import { forgetDrafts } from '../songs/drafts';
+import { countDrafts, forgetDrafts } from '../songs/drafts';
 import { failAsStorageError } from '../storage';
 import { keepToken, SessionEndedError, sessionFor, type SignedIn } from './session';
 
@@ -50,10 +50,8 @@ export async function openAccount(services: ClientServices, library: Library, se
     await keychain.clear().catch(ignore);
   }
 
-  async function leave() {
-    await endSession();
-    await settings.change({ lastSyncAt: null }).catch(ignore);
-  }
+  const forgetLastSync = () => settings.change({ lastSyncAt: null }).catch(ignore);
+  const leave = () => endSession().then(forgetLastSync);
 
   /** After a 401. The library stays, and stays this account's. */
   async function expire(session: SignedIn) {
@@ -86,7 +84,9 @@ export async function openAccount(services: ClientServices, library: Library, se
       const session = { user, serverUrl, token, signInId: services.newId() };
 
       const { link, songs, setlists } = await library.settled();
-      if (link && link.user.id !== user.id && songs.size + setlists.size > 0) {
+      // Any server can report any id, so another address is another account.
+      const changesHands = link && (link.user.id !== user.id || link.serverUrl !== serverUrl);
+      if (changesHands && songs.size + setlists.size + (await countDrafts(services.preferences)) > 0) {
         const choice = await signIn.onOtherAccount(link.user);
         if (choice === 'cancel') {
           revoke(session);
@@ -95,6 +95,7 @@ export async function openAccount(services: ClientServices, library: Library, se
         if (choice === 'remove') await removeLibrary();
       }
       await keepToken(keychain, session).catch(failAsStorageError);
+      if (changesHands) await forgetLastSync();
       await library.relink({ user, serverUrl, cursor: null, signInId: session.signInId });
       if (store.getState().session?.signInId !== session.signInId) store.setState({ session });
       return true;

@@ -1,20 +1,27 @@
 import { countOf } from '@downstage/core/text';
+import { uncheckedFiles } from '../attachments/filesState';
 import type { Client } from '../openClient';
+import { countDrafts } from '../songs/drafts';
 import { backlogOf } from '../sync/status';
 
-const waitingIn = ({ library }: Client) => backlogOf(library.store.getState()).waiting;
+/** How many changes would go with the library, an editor's unsaved text included. */
+async function waitingIn({ library, attachments, services }: Client) {
+  const state = await library.settled();
+  const { waiting } = backlogOf(state, uncheckedFiles(attachments.store.getState(), state.link?.signInId));
+  return waiting + (await countDrafts(services.preferences));
+}
 
-function backupNote(client: Client): string {
-  const waiting = waitingIn(client);
+function backupNote(waiting: number): string {
   return waiting === 0
     ? 'Everything here is backed up.'
     : `${countOf(waiting, 'change is', 'changes are')} not backed up, and would be lost by removing the library.`;
 }
 
-export async function askAboutOtherLibrary(client: Client, previousEmail: string, email: string) {
+export async function askAboutOtherLibrary(client: Client, previous: string, next: string) {
+  const waiting = await waitingIn(client);
   const choice = await client.questions.ask({
     title: 'This library belongs to another account',
-    message: `The songs here are from ${previousEmail}. Copy them into ${email}, or remove them from this device? ${backupNote(client)}`,
+    message: `The songs here are from ${previous}. Copy them into ${next}, or remove them from this device? ${backupNote(waiting)}`,
     answers: [
       { label: 'Copy into this account', value: 'copy' },
       { label: 'Remove from this device', value: 'remove', destructive: true },
@@ -25,9 +32,10 @@ export async function askAboutOtherLibrary(client: Client, previousEmail: string
 
 /** On a phone the library stays unless the user chooses to remove it. */
 export async function askAndSignOut(client: Client): Promise<boolean> {
+  const waiting = await waitingIn(client);
   const wipe = await client.questions.ask({
     title: 'Sign out?',
-    message: `Your songs and setlists can stay on this device. ${backupNote(client)}`,
+    message: `Your songs and setlists can stay on this device. ${backupNote(waiting)}`,
     answers: [
       { label: 'Sign out and keep them', value: false },
       { label: 'Sign out and remove them', value: true, destructive: true },
@@ -38,11 +46,12 @@ export async function askAndSignOut(client: Client): Promise<boolean> {
 
 /** A browser may be shared, so its copy always goes. It asks first only if that would lose something. */
 export async function signOutAndClear(client: Client): Promise<boolean> {
+  const waiting = await waitingIn(client);
   const question = {
     title: 'Sign out and lose changes?',
-    message: `Signing out removes the library from this browser. ${backupNote(client)}`,
+    message: `Signing out removes the library from this browser. ${backupNote(waiting)}`,
     action: 'Sign out anyway',
   };
-  if (waitingIn(client) > 0 && !(await client.questions.confirm(question))) return false;
+  if (waiting > 0 && !(await client.questions.confirm(question))) return false;
   return client.notices.attempt(client.account.signOut({ wipe: true }));
 }

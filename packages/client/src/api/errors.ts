@@ -7,6 +7,8 @@ export class UnreachableError extends Error {
   }
 }
 
+export class TimedOutError extends UnreachableError {}
+
 /** A success that lacks this field came from something else, such as a venue's Wi-Fi login. */
 export function requireField<Answer>(answer: Answer | undefined, field: keyof Answer): void {
   if (answer?.[field] === undefined) throw new UnreachableError('Not an answer from the API');

@@ -1,7 +1,7 @@
 import type { ClientServices } from '../services';
-import { ServerError, UnreachableError } from './errors';
+import { ServerError, TimedOutError, UnreachableError } from './errors';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 export interface Address {
   serverUrl: string;
@@ -21,7 +21,7 @@ export function unlessStalled<Result>(
     const progressed = () => {
       clearTimeout(timer);
       timer = setTimeout(() => {
-        reject(new UnreachableError('Timed out'));
+        reject(new TimedOutError('No progress'));
         controller.abort();
       }, TIMEOUT_MS);
     };

@@ -17,6 +17,7 @@ const GRACE_MS = 24 * 60 * 60 * 1000;
 export async function sweepStrayFiles(
   { files, preferences, now }: ClientServices,
   attachments: Attachment[],
+  onRemoved: (localPath: string) => void,
 ) {
   const needed = new Set(attachments.map(localPathOf));
   const firstSeen = (await readPreference(preferences, STRAYS_KEY, z.record(z.string(), z.number()))) ?? {};
@@ -24,7 +25,7 @@ export async function sweepStrayFiles(
   for (const path of await files.list()) {
     if (needed.has(path)) continue;
     const since = firstSeen[path] ?? now();
-    if (now() - since > GRACE_MS) await files.remove(path);
+    if (now() - since > GRACE_MS) await files.remove(path).then(() => onRemoved(path));
     else waiting[path] = since;
   }
   await preferences.set(STRAYS_KEY, JSON.stringify(waiting));

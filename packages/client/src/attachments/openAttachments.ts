@@ -1,24 +1,18 @@
+import { isInUse, isNamedBySong } from '@downstage/core/attachments';
 import { LIMITS, type Attachment, type AttachmentKind } from '@downstage/core/records';
 import { shorten } from '@downstage/core/text';
-import { createStore } from 'zustand';
 import type { Account } from '../account/openAccount';
+import type { SignedIn } from '../account/session';
 import type { Library } from '../library';
-import { newRecord } from '../library/editing';
+import { changeRecords, newRecord } from '../library/editing';
 import { messageOf } from '../notices/createNotices';
 import type { ClientServices, PickedFile } from '../services';
 import { failAsStorageError } from '../storage';
 import { coalesce } from '../sync/coalesce';
+import { openFilesState } from './filesState';
 import { localPathOf, sweepStrayFiles } from './localFiles';
+import { createRetries } from './retries';
 import { download, forgetLostUploads, NOT_UPLOADED, upload, type Move } from './transfers';
-
-export type TransferState = { fraction: number } | { problem: string };
-
-export interface FilesState {
-  /** The `localPath` of each file that is on this device. */
-  onDevice: ReadonlySet<string>;
-  /** Transfers that are under way or have failed, by attachment id. */
-  transfers: Readonly<Record<string, TransferState | undefined>>;
-}
 
 export type Attachments = Awaited<ReturnType<typeof openAttachments>>;
 
@@ -30,30 +24,22 @@ interface Parts {
 }
 
 export async function openAttachments({ services, library, account, downloadsAhead }: Parts) {
-  const paths = await services.files.list();
-  const store = createStore<FilesState>(() => ({ onDevice: new Set(paths), transfers: {} }));
+  const { store, isHere, noteArrival, noteRemoval, noteTransfer, lookAgain } = await openFilesState(services);
   const underWay = new Map<string, Promise<void>>();
+  const retries = createRetries(services.now);
 
-  const live = () => [...library.store.getState().attachments.values()].filter(({ deleted }) => !deleted);
-  const isHere = (attachment: Attachment) => store.getState().onDevice.has(localPathOf(attachment));
-  const noteArrival = (attachment: Attachment) =>
-    store.setState(({ onDevice }) => ({ onDevice: new Set(onDevice).add(localPathOf(attachment)) }));
-  const noteTransfer = ({ id }: Attachment, state: TransferState | undefined) =>
-    store.setState(({ transfers }) => ({ transfers: { ...transfers, [id]: state } }));
+  const songs = () => library.store.getState().songs;
+  const inUse = () =>
+    [...library.store.getState().attachments.values()].filter((one) => isInUse(one, songs()));
 
   // Records go only when the library is removed, and its files go with it.
   library.store.subscribe(({ attachments }, before) => {
     if (attachments.size < before.attachments.size) store.setState({ onDevice: new Set(), transfers: {} });
   });
-  sweepStrayFiles(services, live()).catch(() => undefined);
-
-  /** Another browser tab may have stored files since this one looked. */
-  async function lookAgain() {
-    const known = store.getState().onDevice;
-    const unknown = (await services.files.list()).filter((path) => !known.has(path));
-    if (unknown.length > 0)
-      store.setState(({ onDevice }) => ({ onDevice: new Set([...onDevice, ...unknown]) }));
-  }
+  library
+    .settled()
+    .then(({ complete }) => (complete ? sweepStrayFiles(services, inUse(), noteRemoval) : undefined))
+    .catch(() => undefined);
 
   async function track(attachment: Attachment, move: Move) {
     const { session } = account.store.getState();
@@ -66,6 +52,7 @@ export async function openAttachments({ services, library, account, downloadsAhe
       noteArrival(attachment);
       noteTransfer(attachment, undefined);
     } catch (error) {
+      retries.noteFailure(attachment.id);
       noteTransfer(attachment, { problem: messageOf(error) });
       throw error;
     }
@@ -80,25 +67,44 @@ export async function openAttachments({ services, library, account, downloadsAhe
 
   function neededMove(attachment: Attachment): Move | null {
     if (isHere(attachment)) return attachment.remoteKey ? null : upload;
-    return attachment.remoteKey && downloadsAhead ? download : null;
+    return attachment.remoteKey && downloadsAhead && isNamedBySong(attachment, songs()) ? download : null;
   }
 
-  async function transferAll() {
+  /** Brings the records of this device's files up to date, so that they say which ones must go up. */
+  async function reviewOwnFiles(session: SignedIn) {
+    if (inUse().some((one) => !one.remoteKey && !isHere(one))) await lookAgain();
+    // When two devices replace one file, neither has deleted the replacement that loses.
+    const loserIds = inUse()
+      .filter((one) => isHere(one) && songs().has(one.songId) && !isNamedBySong(one, songs()))
+      .map(({ id }) => id);
+    if (loserIds.length > 0) await changeRecords(library, 'attachments', loserIds, { deleted: true });
+    await forgetLostUploads({ services, library, session }, inUse().filter(isHere));
+    store.setState({ checkedSignIn: session.signInId });
+  }
+
+  const transferDue = coalesce(async () => {
+    await library.settled();
     const { session } = account.store.getState();
     if (!session) return;
-    // What fails here is tried again after the next sync, and a failed transfer shows on its file.
-    await forgetLostUploads({ services, library, session }, live().filter(isHere)).catch(() => undefined);
-    for (const attachment of live()) {
+    // What fails here is tried again after a later sync, and a failed transfer shows on its file.
+    await reviewOwnFiles(session).catch(() => undefined);
+    for (const attachment of inUse()) {
       if (account.store.getState().session !== session) return;
-      const move = neededMove(attachment);
+      const move = retries.isDue(attachment.id) && neededMove(attachment);
       if (move) await moveOnce(attachment, move).catch(() => undefined);
     }
-  }
+  });
 
   return {
     store,
     /** Uploads what the server lacks and, on a phone, downloads what the device lacks. It never rejects. */
-    transferAll: coalesce(transferAll),
+    transferDue,
+    /** Lets files that have failed go with the next transfer, however long they had left to wait. */
+    makeAllDue: retries.makeAllDue,
+    transferAll() {
+      retries.makeAllDue();
+      return transferDue();
+    },
 
     /** Copies a checked file onto the device. The caller stores the record, in the song's transaction. */
     async keep(file: PickedFile, kind: AttachmentKind, songId: string) {

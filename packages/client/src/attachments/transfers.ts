@@ -4,7 +4,7 @@ import type { Attachment } from '@downstage/core/records';
 import { requireSession } from '../account/session';
 import { authorization, hasStatus, request, ServerError, unlessStalled } from '../api';
 import { editedRecords } from '../library/editing';
-import type { Transfer } from '../services';
+import type { Preferences, Transfer } from '../services';
 import type { Exchange } from '../sync/exchange';
 import { localPathOf } from './localFiles';
 
@@ -70,6 +70,12 @@ export const download: Move = async (exchange, attachment, report) => {
 
 const CHECKED_KEY = 'filesChecked';
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** The sign-in for which `forgetLostUploads` last ran to its end. */
+export async function readCheckedSignIn(preferences: Preferences): Promise<string | null> {
+  const occasion = await preferences.get(CHECKED_KEY).catch(() => null);
+  return occasion?.split(' ')[0] ?? null;
+}
 
 /** At each sign-in and then weekly, queues again the files that the server does not have. */
 export async function forgetLostUploads(exchange: Exchange, onDevice: Attachment[]) {

@@ -1,7 +1,7 @@
 import { writeExport, type ExportFile, type ExportFormat } from '@downstage/core/exporting';
-import type { Song } from '@downstage/core/records';
+import { byId, type Song } from '@downstage/core/records';
 import { localDay } from '@downstage/core/time';
-import { byId, createSlicer, inBatches } from '../storage';
+import { createSlicer, inBatches } from '../storage';
 import type { Library } from '../library';
 
 const READ_BATCH = 500;

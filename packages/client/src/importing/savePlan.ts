@@ -6,11 +6,11 @@ import {
   type PlannedFiles,
   type Work,
 } from '@downstage/core/importing';
-import type { SongFields } from '@downstage/core/records';
+import { byId, type SongFields } from '@downstage/core/records';
 import { editedRecords, newRecord, type Library } from '../library';
 import type { Client } from '../openClient';
 import type { PickedFile } from '../services';
-import { byId, createSlicer, type Stored } from '../storage';
+import { createSlicer, type Stored } from '../storage';
 
 interface Change {
   id: string;

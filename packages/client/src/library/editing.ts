@@ -40,9 +40,11 @@ export function editedRecords<Kind extends RecordKind>(
 export function editorResult<Kind extends RecordKind>(
   library: Library,
   kind: Kind,
-  { opened, current = opened }: { opened: RecordOf<Kind>; current: RecordOf<Kind> | undefined },
+  { opened, current }: { opened: RecordOf<Kind>; current: RecordOf<Kind> | undefined },
   changes: Changes<Kind>,
 ): Stored<Kind>[] {
+  // Only removing the library removes a record, and the one here now may be somebody else's.
+  if (!current) throw new Error('What you were editing is no longer on this device.');
   const edited = editRecord(kind, opened, changes, library.editorAuthor());
   return edited === opened ? [] : [{ ...mergeRecords(kind, current, edited), ...PENDING }];
 }

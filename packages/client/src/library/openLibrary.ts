@@ -1,9 +1,8 @@
-import type { Author } from '@downstage/core/records';
+import { byId, type Author } from '@downstage/core/records';
 import { createStore } from 'zustand';
 import type { ClientServices } from '../services';
 import {
   asWritten,
-  breathe,
   createQueue,
   failAsStorageError,
   gathering,
@@ -11,15 +10,11 @@ import {
   type AccountLink,
   type LibraryStorage,
   type RecordIds,
-  type StoredSummary,
   type Transaction,
   type Written,
 } from '../storage';
+import { FIRST_PAGE, readFirstPage, readLaterPages } from './loading';
 import { EMPTY_LIBRARY, withRecords, withWritten } from './state';
-
-/** Enough songs to fill a tablet's screen. The rest load behind them. */
-const FIRST_PAGE = 60;
-const LATER_PAGE = 2000;
 
 export type Library = Awaited<ReturnType<typeof openLibrary>>;
 
@@ -35,30 +30,26 @@ export async function openLibrary(
   const newWriter = () => newId().slice(-12);
   const launchWriter = newWriter();
 
-  async function loadFirstPage() {
-    const [summaries, setlists, attachments, link] = await Promise.all([
-      storage.summaries(FIRST_PAGE),
-      storage.all('setlists'),
-      storage.all('attachments'),
-      storage.link(),
-    ]);
-    const blank = { ...EMPTY_LIBRARY, complete: summaries.length < FIRST_PAGE };
-    store.setState(withWritten(blank, { summaries, setlists, attachments, link }));
-    return summaries[FIRST_PAGE - 1];
+  async function showFirstPage() {
+    const page = await readFirstPage(storage);
+    store.setState({ ...withWritten(EMPTY_LIBRARY, page), complete: page.summaries.length < FIRST_PAGE });
+    return page;
   }
 
-  async function loadPagesAfter(last: StoredSummary | undefined) {
-    const summaries: StoredSummary[] = [];
-    while (last) {
-      await breathe();
-      const page = await storage.summaries(LATER_PAGE, last);
-      summaries.push(...page);
-      last = page[LATER_PAGE - 1];
-    }
-    store.setState((state) => ({ ...withWritten(state, { summaries }), complete: true }));
+  async function showLaterPages(firstPage: Written) {
+    const laterPages = await readLaterPages(storage, firstPage);
+    store.setState((state) => ({ ...withWritten(state, laterPages), complete: true }));
   }
 
-  const reload = () => loadFirstPage().then(loadPagesAfter).catch(reportUnreadable);
+  /** Swaps everything in one step, so that a song never vanishes for a moment from under its editor. */
+  async function readAfresh() {
+    const firstPage = await readFirstPage(storage);
+    const whole = [firstPage, await readLaterPages(storage, firstPage)].reduce(withWritten, EMPTY_LIBRARY);
+    const opened = byId(await storage.records('songs', [...store.getState().opened.keys()]));
+    store.setState(({ editCount }) => ({ ...whole, complete: true, opened, editCount }));
+  }
+
+  const reload = () => readAfresh().catch(reportUnreadable);
 
   async function reread(ids: RecordIds) {
     const [songs, setlists, attachments, link] = await Promise.all([
@@ -86,10 +77,15 @@ export async function openLibrary(
     return written;
   }
 
-  const lastOfFirstPage = await loadFirstPage();
-  inTurn(() => loadPagesAfter(lastOfFirstPage)).catch(reportUnreadable);
+  const opening = showFirstPage();
+  inTurn(() => opening.then(showLaterPages)).catch(reportUnreadable);
+  // Watching starts before the first read ends, or what another tab wrote meanwhile would never show.
   const stopWatching = storage.watch?.((changed) => {
     inTurn(() => (changed === 'everything' ? reload() : reread(changed))).catch(reportUnreadable);
+  });
+  await opening.catch((error: unknown) => {
+    stopWatching?.();
+    throw error;
   });
 
   return {

@@ -12,6 +12,7 @@ const settingsSchema = z.object({
   defaultScrollSpeed: songFieldSchemas.scrollSpeed.unwrap().catch(0.5),
   pedalMap: z.partialRecord(z.enum(PEDAL_KEYS), z.enum(PEDAL_ACTIONS)).catch(DEFAULT_PEDAL_MAP),
   showChords: z.boolean().catch(true),
+  librarySort: z.enum(['title', 'artist', 'key']).catch('title'),
   lastSyncAt: z.iso.datetime().nullable().catch(null),
   dropboxLinked: z.boolean().catch(false),
   /** Whether the user has been past the Welcome screen. */
@@ -31,9 +32,11 @@ export async function openSettings(preferences: Preferences) {
     change: (changes: Partial<SettingValues> | ((current: SettingValues) => Partial<SettingValues>)) =>
       inTurn(async () => {
         const current = store.getState();
-        const next = { ...current, ...(typeof changes === 'function' ? changes(current) : changes) };
-        await preferences.set(KEY, JSON.stringify(next)).catch(failAsStorageError);
-        store.setState(next);
+        const changed = typeof changes === 'function' ? changes(current) : changes;
+        // Another browser tab may have saved other settings since this one read them.
+        const stored = (await readPreference(preferences, KEY, settingsSchema)) ?? current;
+        await preferences.set(KEY, JSON.stringify({ ...stored, ...changed })).catch(failAsStorageError);
+        store.setState(changed);
       }),
   };
 }

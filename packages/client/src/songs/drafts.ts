@@ -17,15 +17,21 @@ const inTurn = createQueue();
 
 const slotOf = (song: Song | null) => song?.id ?? 'new';
 
+const readDrafts = async (preferences: Preferences) =>
+  (await readPreference(preferences, KEY, draftsSchema)) ?? {};
+
 export const readDraft = (preferences: Preferences, song: Song | null) =>
-  inTurn(async () => (await readPreference(preferences, KEY, draftsSchema))?.[slotOf(song)]);
+  inTurn(async () => (await readDrafts(preferences))[slotOf(song)]);
 
 /** Keeps a draft or, given none, forgets it. A failure is silent, because the editor still has the text. */
 export function writeDraft(preferences: Preferences, song: Song | null, draft?: Draft): void {
   inTurn(async () => {
-    const drafts = await readPreference(preferences, KEY, draftsSchema);
+    const drafts = await readDrafts(preferences);
     await preferences.set(KEY, JSON.stringify({ ...drafts, [slotOf(song)]: draft }));
   }).catch(() => undefined);
 }
+
+export const countDrafts = (preferences: Preferences) =>
+  inTurn(async () => Object.keys(await readDrafts(preferences)).length);
 
 export const forgetDrafts = (preferences: Preferences) => inTurn(() => preferences.set(KEY, '{}'));

@@ -21,6 +21,3 @@ export function inBatches<Item>(items: readonly Item[], size: number): Item[][] 
     items.slice(batch * size, (batch + 1) * size),
   );
 }
-
-export const byId = <Item extends { id: string }>(items: readonly Item[]) =>
-  new Map(items.map((item) => [item.id, item]));

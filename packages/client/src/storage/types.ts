@@ -3,7 +3,7 @@ import type { SongSummary } from '@downstage/core/library';
 import type { RecordKind, RecordOf } from '@downstage/core/records';
 import type { Unsubscribe } from '../services';
 
-/** Where a record stands with the server. Without an account, `pending` is the spec's `local`. */
+/** Where a record stands with the server. Without an account, `pending` is shown as `local`. */
 export interface SyncMark {
   syncState: 'pending' | 'synced' | 'conflict';
   /** Why the server refused the record, while its state is `conflict`. */

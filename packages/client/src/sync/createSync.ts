@@ -1,14 +1,14 @@
 import { createStore } from 'zustand';
 import type { Account } from '../account/openAccount';
 import { SessionEndedError } from '../account/session';
-import { hasStatus } from '../api';
+import { hasStatus, TimedOutError } from '../api';
 import type { Attachments } from '../attachments/openAttachments';
 import type { Library } from '../library';
 import { messageOf } from '../notices/createNotices';
 import type { ClientServices, Unsubscribe } from '../services';
 import type { Settings } from '../settings/openSettings';
 import { coalesce } from './coalesce';
-import type { Exchange, Pace, SyncProgress } from './exchange';
+import { SMALL_BATCH, type Exchange, type Pace, type SyncProgress } from './exchange';
 import { pullChanges } from './pull';
 import { pushPending } from './push';
 
@@ -20,7 +20,8 @@ export interface SyncState {
   problem: string | null;
 }
 
-export type Sync = ReturnType<typeof createSync>;
+/** The most records for one request, by how many rounds have timed out since the last good one. */
+const BATCH_AFTER_TIMEOUTS = [Infinity, 4 * SMALL_BATCH];
 
 interface Parts {
   services: ClientServices;
@@ -38,15 +39,20 @@ export function createSync({ services, library, settings, account, attachments }
     problem: null,
   }));
   let isGentle = false;
-  const pace: Pace = { isGentle: () => isGentle, report: (progress) => store.setState({ progress }) };
+  let timeouts = 0;
+  const pace: Pace = {
+    isGentle: () => isGentle,
+    mostRecords: () => (isGentle ? SMALL_BATCH : (BATCH_AFTER_TIMEOUTS[timeouts] ?? SMALL_BATCH)),
+    report: (progress) => store.setState({ progress }),
+  };
 
+  /** Resolves to whether nothing was left for later. */
   async function pushThenPull(exchange: Exchange) {
-    try {
-      await pushPending(exchange, pace);
-    } finally {
-      // Changes that cannot go up must not keep others from coming down.
-      await pullChanges(exchange, pace);
-    }
+    const pushing = pushPending(exchange, pace);
+    // Changes that cannot go up must not keep others from coming down.
+    await pushing.catch(() => undefined);
+    const pulledAll = await pullChanges(exchange, pace);
+    return (await pushing) && pulledAll;
   }
 
   async function runRound() {
@@ -56,25 +62,34 @@ export function createSync({ services, library, settings, account, attachments }
     let problem: string | null = null;
     try {
       const wasSaidOffline = !store.getState().online;
-      await pushThenPull({ services, library, session });
+      const isWhole = await pushThenPull({ services, library, session });
+      timeouts = 0;
       if (wasSaidOffline) store.setState({ online: true });
       if (account.store.getState().session === session) {
-        await settings.change({ lastSyncAt: new Date(services.now()).toISOString() });
-        void attachments.transferAll();
+        void attachments.transferDue();
+        if (isWhole) await settings.change({ lastSyncAt: new Date(services.now()).toISOString() });
       }
     } catch (error) {
+      if (error instanceof TimedOutError) timeouts++;
       if (hasStatus(error, 401)) await account.expire(session);
       else if (!(error instanceof SessionEndedError)) problem = messageOf(error);
     }
     store.setState({ syncing: false, progress: null, problem });
   }
 
-  const syncNow = coalesce(runRound);
+  const syncRoutinely = coalesce(runRound);
+
+  function syncNow() {
+    attachments.makeAllDue();
+    return syncRoutinely();
+  }
 
   return {
     store,
     /** Pushes, then pulls, then starts on the files. It never rejects: a failure shows as `problem`. */
     syncNow,
+    /** The same, but a file that keeps failing waits for its turn. */
+    syncRoutinely,
     /** For the stage, where a large sync could delay the pedal. Ending it catches up. */
     goGently(): Unsubscribe {
       isGentle = true;

@@ -9,11 +9,13 @@ export interface Exchange {
   session: SignedIn;
 }
 
-/** While gentle, a round moves only this many records each way, and leaves the rest for later. */
-export const GENTLE_RECORDS = 16;
+export const SMALL_BATCH = 16;
 
 export interface Pace {
+  /** While gentle, a round moves one batch each way, and leaves the rest for later. */
   isGentle: () => boolean;
+  /** The most records for one request. It may be Infinity. */
+  mostRecords: () => number;
   report: (progress: SyncProgress) => void;
 }
 

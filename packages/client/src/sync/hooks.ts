@@ -1,6 +1,7 @@
 import { formatMoment } from '@downstage/core/time';
 import { useMemo } from 'react';
 import { useStanding } from '../account/hooks';
+import { uncheckedFiles } from '../attachments/filesState';
 import { useClient } from '../context';
 import { useLiveState } from '../useLiveState';
 import { useLibrary } from '../library';
@@ -9,12 +10,17 @@ import type { SyncMark } from '../storage';
 import { backlogOf, progressLabel, syncHeadline } from './status';
 
 export function useSyncStatus() {
-  const { sync, services } = useClient();
+  const { sync, services, attachments: files } = useClient();
   const state = useLiveState(sync.store, (whole) => whole);
   const songs = useLibrary((library) => library.songs);
   const setlists = useLibrary((library) => library.setlists);
   const attachments = useLibrary((library) => library.attachments);
-  const backlog = useMemo(() => backlogOf({ songs, setlists, attachments }), [songs, setlists, attachments]);
+  const signInId = useLibrary(({ link }) => link?.signInId);
+  const unchecked = useLiveState(files.store, (here) => uncheckedFiles(here, signInId));
+  const backlog = useMemo(
+    () => backlogOf({ songs, setlists, attachments }, unchecked),
+    [songs, setlists, attachments, unchecked],
+  );
   const lastSyncAt = useSetting('lastSyncAt');
   return {
     ...syncHeadline(useStanding(), state, backlog),

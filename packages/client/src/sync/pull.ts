@@ -2,10 +2,10 @@ import { fromWire, type PullPage } from '@downstage/core/api';
 import { requireSession } from '../account/session';
 import { request, requireField } from '../api';
 import { absorb, countIn, idsOf } from './absorb';
-import { GENTLE_RECORDS, type Exchange, type Pace } from './exchange';
+import type { Exchange, Pace } from './exchange';
 
-async function fetchPage({ services, session }: Exchange, since: string | null, limit?: number) {
-  const query = [since && `since=${encodeURIComponent(since)}`, limit && `limit=${limit}`]
+async function fetchPage({ services, session }: Exchange, since: string | null, limit: number) {
+  const query = [since && `since=${encodeURIComponent(since)}`, limit < Infinity && `limit=${limit}`]
     .filter(Boolean)
     .join('&');
   const page = await request<PullPage>(services, session, 'GET', query ? `/sync?${query}` : '/sync');
@@ -27,18 +27,23 @@ const storePage = ({ library, session }: Exchange, page: Page) =>
     },
   });
 
-/** Fetches what changed since the cursor, each page while the one before it is being stored. */
-export async function pullChanges(exchange: Exchange, { isGentle, report }: Pace) {
+/**
+ * Fetches what changed since the cursor, each page while the one before it is being stored.
+ * Resolves to whether nothing was left for later.
+ */
+export async function pullChanges(exchange: Exchange, { isGentle, mostRecords, report }: Pace) {
   const { link } = exchange.library.store.getState();
   requireSession(link, exchange.session);
 
-  let page = await fetchPage(exchange, link.cursor, isGentle() ? GENTLE_RECORDS : undefined);
-  if (countIn(page.records) === 0 && page.cursor === link.cursor) return;
+  let page = await fetchPage(exchange, link.cursor, mostRecords());
+  if (countIn(page.records) === 0 && page.cursor === link.cursor) return true;
   for (let done = 0; page.more && !isGentle();) {
     const storing = storePage(exchange, page);
     done += page.records.songs.length;
-    [page] = await Promise.all([fetchPage(exchange, page.cursor).finally(() => storing), storing]);
+    const next = fetchPage(exchange, page.cursor, mostRecords());
+    [page] = await Promise.all([next.finally(() => storing), storing]);
     report({ direction: 'down', done });
   }
   await storePage(exchange, page);
+  return !page.more;
 }

@@ -4,10 +4,9 @@ import { requireSession } from '../account/session';
 import { hasStatus, request, requireField, type ServerError } from '../api';
 import { inBatches, type Stored } from '../storage';
 import { absorb, countIn, idsOf } from './absorb';
-import { GENTLE_RECORDS, type Exchange, type Pace } from './exchange';
+import { SMALL_BATCH, type Exchange, type Pace } from './exchange';
 
-/** Batches start small and double, so that a connection too weak for a large one still gets somewhere. */
-const BATCH_RECORDS = { first: GENTLE_RECORDS, largest: 128 };
+const LARGEST_BATCH = 128;
 const BATCH_CHARACTERS = 400_000;
 /** While the server stores one batch, the device stores the answer to another. */
 const LANES = 2;
@@ -106,22 +105,23 @@ async function send<Kind extends RecordKind>(
   });
 }
 
-function* growingBatches(ids: readonly string[]) {
-  for (let start = 0, size = BATCH_RECORDS.first; start < ids.length;) {
+/** Batches start small and double, so that a connection too weak for a large one still gets somewhere. */
+function* growingBatches(ids: readonly string[], mostRecords: number) {
+  for (let start = 0, size = SMALL_BATCH; start < ids.length;) {
     yield ids.slice(start, start + size);
     start += size;
-    size = Math.min(size * 2, BATCH_RECORDS.largest);
+    size = Math.min(size * 2, LARGEST_BATCH, mostRecords);
   }
 }
 
-/** Sends every pending record whole, and merges the server's answer back in. */
-export async function pushPending(exchange: Exchange, { isGentle, report }: Pace) {
+/** Sends pending records whole, and merges the answers in. Resolves to whether none was left for later. */
+export async function pushPending(exchange: Exchange, { isGentle, mostRecords, report }: Pace) {
   const pending = await exchange.library.pendingIds();
   const total = countIn(pending);
   let done = 0;
   for (const kind of RECORD_KINDS) {
     // The lanes share one generator, and a lane that fails closes it for the other.
-    const batches = growingBatches(pending[kind]);
+    const batches = growingBatches(pending[kind], mostRecords());
     const lanes = Array.from({ length: LANES }, async () => {
       for (const ids of batches) {
         if (isGentle() && ids[0] !== pending[kind][0]) return;
@@ -132,4 +132,5 @@ export async function pushPending(exchange: Exchange, { isGentle, report }: Pace
     });
     await Promise.all(lanes).finally(() => Promise.allSettled(lanes));
   }
+  return done === total;
 }

@@ -1,4 +1,7 @@
+import { isInUse } from '@downstage/core/attachments';
+import type { Attachment } from '@downstage/core/records';
 import { countOf, formatCount } from '@downstage/core/text';
+import { localPathOf } from '../attachments/localFiles';
 import type { LibraryState } from '../library';
 import type { SyncState } from './createSync';
 import type { SyncProgress } from './exchange';
@@ -9,15 +12,15 @@ export interface Backlog {
   refused: { id: string; name: string; message: string }[];
 }
 
-export function backlogOf({
-  songs,
-  setlists,
-  attachments,
-}: Pick<LibraryState, 'songs' | 'setlists' | 'attachments'>) {
+export function backlogOf(
+  { songs, setlists, attachments }: Pick<LibraryState, 'songs' | 'setlists' | 'attachments'>,
+  uncheckedPaths: ReadonlySet<string> | null,
+) {
   const backlog: Backlog = { waiting: 0, refused: [] };
+  const awaitsUpload = (file: Attachment) =>
+    isInUse(file, songs) && (!file.remoteKey || uncheckedPaths?.has(localPathOf(file)));
   for (const record of [...songs.values(), ...setlists.values(), ...attachments.values()]) {
-    const awaitsUpload = 'remoteKey' in record && !record.remoteKey && !record.deleted;
-    if (record.syncState !== 'synced' || awaitsUpload) backlog.waiting++;
+    if (record.syncState !== 'synced' || ('remoteKey' in record && awaitsUpload(record))) backlog.waiting++;
     if (record.syncState !== 'conflict') continue;
     const name = 'title' in record ? record.title : 'name' in record ? record.name : record.fileName;
     backlog.refused.push({ id: record.id, name, message: record.syncMessage ?? '' });

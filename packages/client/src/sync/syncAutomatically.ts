@@ -22,14 +22,16 @@ export function syncAutomatically(
   let inFront = true;
   let editWaits = false;
 
-  function syncIn(delayMs: number) {
+  function syncIn(delayMs: number, run = sync.syncRoutinely) {
     clearTimeout(timer);
     timer = setTimeout(() => {
       editWaits = false;
       // Also when the system says offline: it can be wrong about a server on the same network or machine.
-      void sync.syncNow();
+      void run();
     }, delayMs);
   }
+
+  const syncAtOnce = () => syncIn(0, sync.syncNow);
 
   function afterRound(failed: boolean) {
     failures = failed ? failures + 1 : 0;
@@ -45,24 +47,24 @@ export function syncAutomatically(
       if (before.syncing && !syncing) afterRound(problem !== null);
     }),
     library.store.subscribe(({ editCount }, before) => {
-      if (editCount <= before.editCount || editWaits) return;
+      if (editCount === before.editCount || editWaits) return;
       editWaits = true;
       if (failures === 0) syncIn(AFTER_EDIT_MS);
     }),
     account.store.subscribe(({ session }) => {
-      if (session) syncIn(0);
+      if (session) syncAtOnce();
     }),
     services.network.watch((online) => {
       sync.store.setState({ online });
-      if (online) syncIn(0);
+      if (online) syncAtOnce();
     }),
     // Leaving syncs too, since the system may not wake the app again for days.
     schedule.watchForeground((isInFront) => {
       inFront = isInFront;
-      if (inFront || editWaits) syncIn(0);
+      if (inFront || editWaits) syncAtOnce();
     }),
   ];
-  syncIn(0);
+  syncAtOnce();
 
   return () => {
     clearTimeout(timer);

@@ -1,1 +1,2 @@
 export * from './fileTypes';
+export * from './inUse';
