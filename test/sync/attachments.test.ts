@@ -195,6 +195,7 @@ test('a library copied into another account is not backed up until its files are
   phone.onNext('HEAD /files', loseAnswer);
   await phone.sync.syncNow();
   expect(syncCardOn(phone)).toMatchObject({ title: 'Sync pending', detail: '1 change waiting' });
+  expect((await trackOn(phone, song)).uploadState).toBe('pending');
 
   await syncInTurn(phone);
   expect(syncCardOn(phone).title).toBe('Backed up');

@@ -5,7 +5,7 @@ import { useSyncStatus } from '@downstage/client/sync';
 import { shownNotes } from '@downstage/core/records';
 import { newEmail, PASSWORD } from '../../server/support/api';
 import { createTestDevice } from '../../support/testClient';
-import { readHook } from './mountHook';
+import { readHook } from '../../support/mountHook';
 
 let lastTick = 0;
 /** The true time, which never reads the same twice, so that "later" in a story is always later. */

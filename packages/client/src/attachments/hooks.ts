@@ -7,6 +7,7 @@ import { useClient } from '../context';
 import { useLiveState } from '../useLiveState';
 import { useLibrary } from '../library';
 import type { Stored } from '../storage';
+import { uncheckedFiles } from './filesState';
 import { localPathOf } from './localFiles';
 
 export interface FileStatus extends Whereabouts {
@@ -22,12 +23,15 @@ export function useFileStatus(attachmentId: string | null): FileStatus | null {
     (files) => !!attachment && files.onDevice.has(localPathOf(attachment)),
   );
   const transfer = useLiveState(store, ({ transfers }) => transfers[attachmentId ?? '']);
+  const signInId = useLibrary(({ link }) => link?.signInId);
+  const isUnchecked = useLiveState(store, (files) => onDevice && uncheckedFiles(files, signInId) !== null);
   if (!attachment) return null;
 
   const progress = transfer && 'fraction' in transfer ? transfer.fraction : null;
   const problem = transfer && 'problem' in transfer ? transfer.problem : null;
   const unfinished = problem ? 'failed' : progress === null ? 'pending' : 'uploading';
-  return { attachment, onDevice, uploadState: attachment.remoteKey ? 'done' : unfinished, progress, problem };
+  const uploadState = attachment.remoteKey && !isUnchecked ? 'done' : unfinished;
+  return { attachment, onDevice, uploadState, progress, problem };
 }
 
 export interface MissingFile {

@@ -1,8 +1,11 @@
 import { LIMITS } from '@downstage/core/records';
 import { planShow, timingOf } from '@downstage/core/setlists';
+import { act } from 'react';
 import { expect, test } from 'vitest';
+import { mountHook } from '../../../../test/support/mountHook';
 import { createTestDevice } from '../../../../test/support/testClient';
 import { addRecord, changeRecords } from '../library';
+import { useBreakForm } from './forms';
 import { addSongs, editBreak, editSongItem, insertBreak, moveRow, removeRow } from './orderActions';
 import { copySetlist, createSetlist, saveSongLengths, saveTiming } from './setlistActions';
 
@@ -97,4 +100,14 @@ test('a length that was left blank does not clear one that has arrived since', a
   await changeRecords(client.library, 'songs', [songIds[1]], { durationSec: 100 });
   await saveSongLengths(client, { [songIds[0]]: 200, [songIds[1]]: null });
   expect(plan().totals).toEqual({ songCount: 3, musicSec: 300, untimedCount: 1 });
+});
+
+test('a break’s form keeps a label that synced in while it was open', async () => {
+  const { client, id, itemIds, setlist } = await openGig();
+  await insertBreak(client, id, itemIds[0], BREAK);
+  const form = mountHook(client, () => useBreakForm(id, setlist().items[1], () => undefined));
+  await editBreak(client, id, setlist().items[1].id, { ...BREAK, breakLabel: 'Raffle' });
+  act(() => form.current.field('breakSec').onChangeText('15'));
+  await act(() => form.current.submit());
+  expect(setlist().items[1]).toMatchObject({ breakLabel: 'Raffle', breakSec: 900 });
 });

@@ -14,6 +14,7 @@ import {
 import { useState } from 'react';
 import { useClient } from '../context';
 import { saveFromEditor } from '../library';
+import { differences } from './differences';
 import { editBreak, editSongItem, insertBreak } from './orderActions';
 import { createSetlist, saveSongLengths, saveTiming } from './setlistActions';
 import { useSheetForm } from './useSheetForm';
@@ -95,7 +96,12 @@ export function useNewBreakForm(
 
 export function useBreakForm(setlistId: string, item: BreakItem, onClose: () => void) {
   const client = useClient();
-  return useSheetForm(breakForm(item), (values) => editBreak(client, setlistId, item.id, values), onClose);
+  const [opened] = useState(item);
+  return useSheetForm(
+    breakForm(opened),
+    (values) => editBreak(client, setlistId, item.id, differences(opened, values)),
+    onClose,
+  );
 }
 
 export function useNoteForm(setlistId: string, item: SongItem, onClose: () => void) {

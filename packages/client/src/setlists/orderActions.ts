@@ -87,7 +87,12 @@ export async function insertBreak(
   await editOrder(client, setlistId, (items, songs) => insertAfter(items, songs, [item], afterItemId));
 }
 
-export async function editBreak(client: Client, setlistId: string, itemId: string, values: BreakValues) {
+export async function editBreak(
+  client: Client,
+  setlistId: string,
+  itemId: string,
+  values: Partial<BreakValues>,
+) {
   await editOrder(client, setlistId, (items, songs) => changeItem(items, songs, itemId, values));
 }
 

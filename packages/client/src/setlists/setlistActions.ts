@@ -3,6 +3,7 @@ import { changeItem, copyOfSetlist, leftOutLabel, type Timing } from '@downstage
 import { localDay } from '@downstage/core/time';
 import { addRecord, changeRecords, newRecord } from '../library';
 import type { Client } from '../openClient';
+import { differences } from './differences';
 import { addedNotice, checkedOrder, itemsFor, SETLIST_GONE } from './orderActions';
 
 /** Resolves to the new setlist's id. */
@@ -38,14 +39,6 @@ export async function copySetlist({ library, notices }: Client, setlistId: strin
   return copyId;
 }
 
-function differences<Values extends object>(opened: Values | undefined, saved: Values): Partial<Values> {
-  const names = Object.keys(saved) as (keyof Values)[];
-  const changed: Partial<Values> = {};
-  for (const name of names) if (saved[name] !== opened?.[name]) changed[name] = saved[name];
-  return changed;
-}
-
-/** Writes only what was changed in the form, so what synced in while it was open stays. */
 export function saveTiming(
   { library }: Client,
   setlistId: string,
