@@ -1,11 +1,11 @@
 import type { Segment } from './types';
 
-const UNUSUAL = /[\r\u2028\u2029\u0085\f\v\u00ad\ufeff]/;
+const UNUSUAL = [...'\r\u2028\u2029\u0085\f\v\u00ad\ufeff'];
 const LINE_END = /\r\n|[\n\r\u2028\u2029\u0085\f\v]/;
 const SOFT_HYPHEN_OR_BYTE_ORDER_MARK = /[\u00ad\ufeff]/g;
 
 export function splitLines(text: string): string[] {
-  return UNUSUAL.test(text)
+  return UNUSUAL.some((character) => text.includes(character))
     ? text.replace(SOFT_HYPHEN_OR_BYTE_ORDER_MARK, '').split(LINE_END)
     : text.split('\n');
 }

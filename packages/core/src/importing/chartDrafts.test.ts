@@ -57,3 +57,12 @@ it('refuses only the songs that are garbled or too long', () => {
     { line: 5, message: 'Lyrics can be up to 100 KB.' },
   ]);
 });
+
+it('warns when a chart with a capo names the key of its shapes', () => {
+  const warningsFor = (key) =>
+    planFiles({ 'a.cho': `{key: ${key}}\n{capo: 2}\n[G]rain [C]on [D]the [G]roof` }).warnings;
+  expect(warningsFor('G')).toMatchObject([
+    { message: expect.stringContaining('with capo 2 its chords suggest A') },
+  ]);
+  expect(warningsFor('A')).toEqual([]);
+});

@@ -1,11 +1,23 @@
-import { readHeader, splitSongs } from '../charts';
+import { outlineChart, readHeader, splitSongs, suggestKey } from '../charts';
+import { NO_TRANSPOSITION, shapesKey } from '../chords';
 import { LIMITS } from '../records';
 import { shorten } from '../text';
 import { stemOf } from './fileKinds';
 import { readExportedBody, withExtras } from './ownFormat';
-import { readSong } from './readSong';
+import { quoted, readSong } from './readSong';
 import { asChordPro, hasUnreadableLetters, SAVE_CHART_AS_UTF8 } from './text';
 import type { Draft, ImportField, Reading } from './types';
+
+/** A key is the one that is heard, but some charts with a capo name the key of their shapes. */
+function withCapoWarning(reading: Reading): Reading {
+  if (!('song' in reading) || reading.song.key === null) return reading;
+  const { title, key, lyrics } = reading.song;
+  const { capo } = outlineChart(lyrics);
+  const heard = suggestKey(lyrics);
+  if (!capo || shapesKey({ ...NO_TRANSPOSITION, key: heard, capo }) !== key) return reading;
+  const warning = `${quoted(title)} gives its key as ${key}, but with capo ${capo} its chords suggest ${heard}. Check its key after importing.`;
+  return { ...reading, warnings: [...reading.warnings, warning] };
+}
 
 function readOneChart(text: string, fallbackTitle: string): Reading {
   if (hasUnreadableLetters(text)) return { error: SAVE_CHART_AS_UTF8 };
@@ -22,7 +34,8 @@ function readOneChart(text: string, fallbackTitle: string): Reading {
     lyrics: exported?.lyrics ?? asChordPro(text),
     notes: '',
   });
-  return exported ? withExtras(reading, exported.extras) : reading;
+  if (exported) return withExtras(reading, exported.extras);
+  return header.capo ? withCapoWarning(reading) : reading;
 }
 
 /** A chart without a title is named after its file. */
