@@ -52,28 +52,40 @@ export function countTime(gig: TimedGig, now: number): GigClock {
     : { ...clock, spentSec: plus(clock.spentSec, page.id, seconds) };
 }
 
-/** An untimed song is allowed as long as it takes, so it puts the set neither ahead nor behind. */
+/**
+ * An untimed song is allowed as long as it takes, so it puts the set neither ahead nor behind. So is a song that
+ * was only paged past. It counts as dropped, which gains its time, once songs on both sides of it have been played.
+ */
 function setProgress(
   clock: GigClock,
   gapSec: number,
   { set, numberInSet }: { set: PlannedSet; numberInSet: number },
 ) {
   const spentOn = (id: string) => clock.spentSec[id] ?? 0;
-  const allowed = set.songs.slice(0, numberInSet).map(({ item, song }, index) => {
+  const reached = set.songs.slice(0, numberInSet);
+  const played = reached.map(({ item }) => spentOn(item.id) >= SHORTEST_SONG_SEC);
+  const [firstPlayed, lastPlayed] = [played.indexOf(true), played.lastIndexOf(true)];
+  const allowed = reached.map(({ item, song }, index) => {
     if (song.durationSec === null) return spentOn(item.id);
-    return Math.min(song.durationSec + gapSec, index + 1 === numberInSet ? spentOn(item.id) : Infinity);
+    const isOver = index >= firstPlayed && index <= lastPlayed && index + 1 < numberInSet;
+    return Math.min(song.durationSec + gapSec, isOver ? Infinity : spentOn(item.id));
   });
   const elapsedSec = sum(set.songs.map(({ item }) => spentOn(item.id))) + (clock.extraSec[set.number] ?? 0);
   return { elapsedSec, behindSec: elapsedSec - sum(allowed) };
 }
 
-/** Makes this the moment when the page on screen begins, on time. */
+/** Makes this the moment when the page on screen begins, as if its set had gone to plan until now. */
 export function restartClock(gig: TimedGig, now: number): GigClock {
   const page = listedPage(gig);
   const clock = { ...gig.clock, spentSec: { ...gig.clock.spentSec, [page.id]: 0 }, countedTo: now };
   if (page.type === 'break' || !page.listed) return clock;
+  const { set, numberInSet } = page.listed;
+  set.songs.forEach(({ item, song: { durationSec } }, index) => {
+    if (durationSec !== null)
+      clock.spentSec[item.id] = index + 1 < numberInSet ? durationSec + gig.gapSec : 0;
+  });
   const { behindSec } = setProgress(clock, gig.gapSec, page.listed);
-  return { ...clock, extraSec: plus(clock.extraSec, page.listed.set.number, -behindSec) };
+  return { ...clock, extraSec: plus(clock.extraSec, set.number, -behindSec) };
 }
 
 const timeOf = (elapsedSec: number, wholeSec: number | null) =>
