@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, fileOf, SAMPLE_PDF, test } from '../support';
+import { OnStage } from './OnStage';
 import { SetlistPages } from './SetlistPages';
 
 const pdfPage = ({ page }, number) => page.getByRole('img', { name: `PDF page ${number}` });
@@ -28,6 +29,28 @@ test('the Right key turns three pages and then goes to the next song', async ({ 
   }
   expect(pictures.size).toBe(3);
   await expect(phone.page.getByLabel('Down the river road')).toBeInViewport();
+});
+
+test('a PDF zooms from the corners, and the pedal reads down a page before turning it', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ viewport: { width: 844, height: 390 } });
+  const stage = new OnStage(phone);
+  await performSheetThenSong(phone, SAMPLE_PDF);
+  const widthOf = (number) => pdfPage(phone, number).evaluate((canvas) => canvas.clientWidth);
+  const whole = await widthOf(1);
+  await phone.button('Zoom in').click({ clickCount: 5 });
+  await expect.poll(async () => (await widthOf(1)) / whole).toBeCloseTo(1.5, 1);
+
+  await phone.pedal('ArrowRight');
+  await expect.poll(stage.offset).toBeCloseTo(await stage.greatestOffset(), -1);
+  await expect(stage.header).toContainText('Page 1 of 3');
+  await phone.pedal('ArrowRight');
+  await expect(pdfPage(phone, 2)).toBeInViewport();
+  await expect.poll(stage.offset).toBe(0);
+
+  await phone.tap('Exit', 'Perform');
+  await expect.poll(async () => (await widthOf(1)) / whole).toBeCloseTo(1.5, 1);
 });
 
 test('a damaged PDF says so and does not hold up the set', async ({ phone }) => {

@@ -1,4 +1,5 @@
 import {
+  awaitsPdf,
   countTime,
   destination,
   edgeLabel,
@@ -32,6 +33,9 @@ export interface StageState extends TimedGig {
   flash: { text: string } | null;
 }
 
+/** A PDF that takes longer than this to open no longer holds up the pedal. */
+const LONGEST_PDF_WAIT_MS = 2000;
+
 export type Stage = ReturnType<typeof createStage>;
 
 export const pdfPlaceOf = ({ pdfs }: StageState, pageId: string) => pdfs[pageId] ?? UNOPENED_PDF;
@@ -52,28 +56,60 @@ export function createStage(client: Client, opening: TimedGig & Pick<StageState,
     pdfs: { ...getState().pdfs, [pageId]: change(pdfPlaceOf(getState(), pageId)) },
   });
 
+  /** Moves made on the PDF on screen before it had opened. */
+  let waiting: { pageId: string; moves: Move[]; timer: ReturnType<typeof setTimeout> } | null = null;
+
+  function endWait(): Move[] {
+    const moves = waiting?.moves ?? [];
+    if (waiting) clearTimeout(waiting.timer);
+    waiting = null;
+    return moves;
+  }
+
   function show(to: Pick<StageState, 'index' | 'request' | 'arrival'>) {
+    endWait();
     const { id } = shownPage({ ...getState(), ...to });
     const turned = withPdf(id, (place) => pdfOnArrival(place, to.arrival));
     setState({ ...to, ...turned, clock: countTime(getState(), now()), isScrolling: false, flash: null });
   }
 
+  /** `turnScreen` moves the chart or PDF on screen by a screenful, and says whether there was more of it. */
+  function move(made: Move, turnScreen?: (direction: Direction) => boolean): void {
+    const page = shownPage(getState());
+    const showsPdf = page.type === 'song' && page.showsPdf;
+    if ((showsPdf || made.by === 'screen') && turnScreen?.(made.direction)) return;
+    if (showsPdf) {
+      const place = pdfPlaceOf(getState(), page.id);
+      if (!waiting && awaitsPdf(place, made.direction)) {
+        const timer = setTimeout(() => notePdfPageCount(page.id, 0), LONGEST_PDF_WAIT_MS);
+        waiting = { pageId: page.id, moves: [], timer };
+      }
+      if (waiting) return void waiting.moves.push(made);
+      const turned = turnPdf(place, made.direction);
+      if (turned) return setState(withPdf(page.id, () => turned));
+    }
+
+    const to = destination(getState(), made);
+    if (to) show({ ...to, request: null });
+    else flash(edgeLabel(page, made.direction));
+  }
+
+  function notePdfPageCount(pageId: string, count: number) {
+    setState(withPdf(pageId, (place) => ({ ...place, count })));
+    if (waiting?.pageId !== pageId) return;
+    for (const made of endWait()) {
+      const page = shownPage(getState());
+      const showsChart = page.type === 'song' && !page.showsPdf;
+      // A press that is left over must not skip words that the player has yet to read.
+      if (!showsChart || (made.by === 'song' && page.id !== pageId)) move(made);
+    }
+  }
+
   return {
     store,
     ...viewingActions(client, store, flash),
-
-    /** `turnChart` moves the chart on screen by a screenful, and says whether there was more of it. */
-    move(move: Move, turnChart?: (direction: Direction) => boolean) {
-      const page = shownPage(getState());
-      if (page.type === 'song' && page.showsPdf) {
-        const turned = turnPdf(pdfPlaceOf(getState(), page.id), move.direction);
-        if (turned) return setState(withPdf(page.id, () => turned));
-      } else if (move.by === 'screen' && turnChart?.(move.direction)) return;
-
-      const to = destination(getState(), move);
-      if (to) show({ ...to, request: null });
-      else flash(edgeLabel(page, move.direction));
-    },
+    move,
+    notePdfPageCount,
 
     jumpTo: (index: number) =>
       show({ index, request: null, arrival: index === getState().index ? 'asLeft' : 'start' }),
@@ -83,9 +119,6 @@ export function createStage(client: Client, opening: TimedGig & Pick<StageState,
       if (!song) throw new Error('That song is no longer in your library.');
       show({ index: getState().index, request: requestPage(song), arrival: 'start' });
     },
-
-    notePdfPageCount: (pageId: string, count: number) =>
-      setState(withPdf(pageId, (place) => ({ ...place, count }))),
 
     toggleScrolling() {
       const page = shownPage(getState());

@@ -53,7 +53,8 @@ async function onStage({ from = 0, ...timing } = {}) {
 
 describe('moving through a gig', () => {
   test('passes each song and break in turn, and never wraps round', async () => {
-    const { press, title, state } = await onStage();
+    const { stage, press, title, state, setlist } = await onStage();
+    stage.notePdfPageCount(setlist.items[2].id, 1);
     press('previousSong');
     expect([title(), state().flash.text]).toEqual(['One', 'Start of the setlist']);
     press('nextSong', 'pageDown', 'nextSong');
@@ -72,6 +73,38 @@ describe('moving through a gig', () => {
     expect([title(), pdfPage()]).toEqual(['Three', 1]);
     press('nextSong', 'pageDown', 'nextSong');
     expect(title()).toBe('Interval');
+  });
+
+  test.each([
+    [3, 'Three', 3],
+    [2, 'Interval', 2],
+    [0, 'Four', 1],
+  ])('two presses wait for a PDF of %i pages to open, and then reach %s', async (count, reached, page) => {
+    const { stage, press, title, state, setlist } = await onStage({ from: 2 });
+    const { id } = setlist.items[2];
+    press('nextSong', 'pageDown');
+    expect(title()).toBe('Three');
+    stage.notePdfPageCount(id, count);
+    expect([title(), pdfPageNumber(pdfPlaceOf(state(), id))]).toEqual([reached, page]);
+  });
+
+  test('a PDF that never opens holds up neither pedal for long', async () => {
+    const { press, title } = await onStage({ from: 2 });
+    press('previousSong');
+    expect(title()).toBe('Two');
+    vi.useFakeTimers();
+    press('nextSong', 'nextSong');
+    vi.advanceTimersByTime(2000);
+    vi.useRealTimers();
+    expect(title()).toBe('Interval');
+  });
+
+  test('a jump forgets the presses that were waiting for a PDF', async () => {
+    const { stage, press, title, setlist } = await onStage({ from: 2 });
+    press('nextSong');
+    stage.jumpTo(0);
+    stage.notePdfPageCount(setlist.items[2].id, 1);
+    expect(title()).toBe('One');
   });
 
   test.each(['nextSong', 'previousSong'])('%s returns from a request to the same place', async (action) => {
@@ -110,6 +143,18 @@ describe('changes made on stage', () => {
     expect(client.library.store.getState().setlists.get(setlist.id).items[0].transpose).toBe(2);
   });
 
+  test('a PDF keeps its zoom, but never at the cost of the zoom of its lyrics', async () => {
+    const { client, stage, state, idOf } = await onStage();
+    stage.showPdf(shownPage(state()), true);
+    stage.zoom(1);
+    expect(shownPage(state()).pdfZoom).toBe(1.1);
+    stage.jumpTo(2);
+    [-1, 1, 1].forEach(stage.zoom);
+    await client.library.settled();
+    expect(await client.library.readSongs([idOf('One')])).toMatchObject([{ zoomScale: 1 }]);
+    expect(await client.library.readSongs([idOf('Three')])).toMatchObject([{ zoomScale: 1.2 }]);
+  });
+
   test('a song that was edited and deleted meanwhile stays on screen, and zooming undoes neither', async () => {
     const { client, stage, state, idOf } = await onStage();
     await changeRecords(client.library, 'songs', [idOf('One')], { lyrics: 'Fixed', deleted: true });
@@ -140,6 +185,26 @@ describe('the set clock', () => {
     expect(clock()).toMatchObject({ time: '2:30', pace: '0:30 ahead' });
     stage.restartClock();
     expect(clock()).toMatchObject({ time: '3:00', pace: 'On time' });
+  });
+
+  test('paging through gains no time, whether to look ahead or to find where to start', async () => {
+    const { press, wait, clock } = await onStage({ items: ['One', 'Four', 'One', 'Four', 'One'] });
+    press('nextSong');
+    wait(300);
+    expect(clock()).toMatchObject({ time: '5:00 of 19:00', pace: 'On time' });
+    press('nextSong', 'nextSong', 'nextSong');
+    expect(clock().pace).toBe('On time');
+  });
+
+  test('a dropped song gains its time once the next is under way, until a restart', async () => {
+    const { stage, press, wait, clock } = await onStage({ items: ['One', 'Four', 'One'] });
+    wait(180);
+    press('nextSong', 'nextSong');
+    wait(30);
+    expect(clock().pace).toBe('5:00 ahead');
+    stage.restartClock();
+    wait(60);
+    expect(clock()).toMatchObject({ time: '9:00 of 11:00', pace: 'On time' });
   });
 
   test('starts on time in the middle of a set', async () => {

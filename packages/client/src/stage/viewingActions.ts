@@ -3,6 +3,7 @@ import type { SongFields } from '@downstage/core/records';
 import {
   formatSpeed,
   formatZoom,
+  hasLyrics,
   shownPage,
   speedToEndWithMusic,
   stepScrollSpeed,
@@ -38,10 +39,15 @@ export function viewingActions(client: Client, store: StoreApi<StageState>, flas
 
   return {
     zoom(direction: Direction) {
-      const song = songOfShownChart();
-      if (!song) return;
-      const zoomScale = stepZoom(song.zoomScale, direction);
-      void changeSong(song.id, { zoomScale });
+      const shown = shownPage(store.getState());
+      if (shown.type !== 'song') return;
+      const { song, showsPdf, pdfZoom } = shown;
+      const zoomScale = showsPdf
+        ? Math.max(1, stepZoom(pdfZoom, direction))
+        : stepZoom(song.zoomScale, direction);
+      if (showsPdf)
+        changePages((page) => (page.song.id === song.id ? { ...page, pdfZoom: zoomScale } : page));
+      if (!showsPdf || !hasLyrics(song)) void changeSong(song.id, { zoomScale });
       flash(`Zoom ${formatZoom(zoomScale)}`);
     },
 

@@ -46,17 +46,22 @@ export function destination({ pages, index, request }: Position, { direction, by
 /** `page` counts from 1, and is infinite for "the last one" until the file has opened. */
 export interface PdfPlace {
   page: number;
-  count: number;
+  /** Null while the file is opening, and 0 for one that is damaged or not on the device. */
+  count: number | null;
 }
 
-export const UNOPENED_PDF: PdfPlace = { page: 1, count: 0 };
+export const UNOPENED_PDF: PdfPlace = { page: 1, count: null };
 
-export const pdfPageNumber = ({ page, count }: PdfPlace) => Math.max(1, Math.min(page, count));
+export const pdfPageNumber = ({ page, count }: PdfPlace) => Math.max(1, Math.min(page, count ?? 1));
+
+/** Whether there may be a page that way, in a file that is still opening. */
+export const awaitsPdf = ({ page, count }: PdfPlace, direction: Direction) =>
+  count === null && page !== (direction === 1 ? Infinity : 1);
 
 /** Null when there is no page that way, as with a damaged file. */
 export function turnPdf(place: PdfPlace, direction: Direction): PdfPlace | null {
   const page = pdfPageNumber(place) + direction;
-  return page >= 1 && page <= place.count ? { ...place, page } : null;
+  return page >= 1 && page <= (place.count ?? 0) ? { ...place, page } : null;
 }
 
 export const pdfOnArrival = (place: PdfPlace, arrival: Arrival): PdfPlace => ({

@@ -8,6 +8,8 @@ export interface SongPage {
   /** Null for a request, and for a song played on its own. */
   listed: { item: SongItem; set: PlannedSet; numberInSet: number } | null;
   showsPdf: boolean;
+  /** At 1 the whole page is in view. It is the song's saved zoom, unless that belongs to its lyrics. */
+  pdfZoom: number;
 }
 
 export interface BreakPage {
@@ -29,6 +31,7 @@ export const songPage = (song: Song, listed: SongPage['listed'] = null): SongPag
   song,
   listed,
   showsPdf: song.pdfId !== null && !hasLyrics(song),
+  pdfZoom: hasLyrics(song) ? 1 : Math.max(1, song.zoomScale),
 });
 
 export const requestPage = (song: Song): SongPage => ({ ...songPage(song), id: `request ${song.id}` });

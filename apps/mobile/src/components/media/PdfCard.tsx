@@ -1,5 +1,6 @@
 import { CORNERS, GAPS, TOUCH_TARGET } from '@downstage/core/design';
 import { pageLabel } from '@downstage/core/media';
+import { A4_SHAPE } from '@downstage/core/stage';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -7,8 +8,6 @@ import { View } from 'react-native';
 import { themedStyles } from '../../theme';
 import { IconButton, Label } from '../ui';
 import { PdfPages } from './PdfPages';
-
-const A4_SHAPE = Math.SQRT1_2;
 
 /** A PDF with its own page buttons, for a scrolling screen. */
 export function PdfCard({ attachmentId }: { attachmentId: string }) {

@@ -15,7 +15,7 @@ interface PdfPagesProps {
   attachmentId: string;
   /** Counted from 1. */
   page: number;
-  /** Told once the file has opened, and told 0 if it proves missing or damaged. */
+  /** Told once the file has opened, and told 0 while it is damaged or not on the device. */
   onPageCount: (pageCount: number) => void;
 }
 
@@ -36,7 +36,7 @@ function OnePdf({ attachmentId, page, onPageCount }: PdfPagesProps) {
 
   const reportMissing = useEffectEvent(() => onPageCount(0));
   useEffect(() => {
-    if (file.state === 'missing') reportMissing();
+    if (file.state === 'missing' || file.state === 'downloading') reportMissing();
   }, [file.state]);
 
   function opened(pageCount: number) {

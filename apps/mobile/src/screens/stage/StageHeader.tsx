@@ -22,7 +22,8 @@ function detailsOf(state: StageState): string {
   const page = shownPage(state);
   if (page.type === 'break') return '';
   const pdf = pdfPlaceOf(state, page.id);
-  const pdfPage = page.showsPdf && pdf.count > 1 && pageLabel(pdfPageNumber(pdf), pdf.count);
+  const pdfPage =
+    page.showsPdf && pdf.count !== null && pdf.count > 1 && pageLabel(pdfPageNumber(pdf), pdf.count);
   return dotted(tempoLabel(page.song), placeLabel(state) ?? page.song.artist, pdfPage);
 }
 
@@ -75,7 +76,7 @@ export const StageHeader = memo(function StageHeader() {
           {key && details ? ` · ${details}` : details}
         </Label>
       )}
-      {page.type === 'song' && !page.showsPdf && (
+      {page.type === 'song' && (
         <>
           <ZoomCorner way="out" />
           <ZoomCorner way="in" />

@@ -13,7 +13,7 @@ import { PdfPage } from './PdfPage';
 import { useStageGestures } from './useStageGestures';
 
 interface PagerProps {
-  /** Set to the chart on screen. */
+  /** Set to the chart or PDF on screen. */
   reader: RefObject<ChartReader | null>;
 }
 
@@ -44,7 +44,8 @@ const Slot = memo(function Slot(props: RowProps & { slot: number; page: StagePag
 
   function drawPage() {
     if (page.type === 'break') return <BreakCard page={page} next={next} />;
-    if (page.showsPdf && page.song.pdfId) return <PdfPage pageId={page.id} pdfId={page.song.pdfId} />;
+    if (page.showsPdf && page.song.pdfId)
+      return <PdfPage pageId={page.id} pdfId={page.song.pdfId} zoom={page.pdfZoom} reader={reader} />;
     return <ChartPage page={page} next={next} reader={reader} />;
   }
 

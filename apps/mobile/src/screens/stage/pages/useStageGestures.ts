@@ -15,7 +15,7 @@ const SWIPE_SLOP = 16;
 /** Such a page may show a Retry button, which a tap gesture would cancel. */
 function showsUnopenedPdf(state: StageState) {
   const page = shownPage(state);
-  return page.type === 'song' && page.showsPdf && pdfPlaceOf(state, page.id).count === 0;
+  return page.type === 'song' && page.showsPdf && !pdfPlaceOf(state, page.id).count;
 }
 
 /** Swipes and taps on the song. `slotInView` is fractional while a finger holds the row between two pages. */

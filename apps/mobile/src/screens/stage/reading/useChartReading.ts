@@ -12,7 +12,7 @@ const LONGEST_DRAWN_WHOLE = 120;
 /** Paging back into a long chart needs all of it, drawn in runs between which the pedal is still heard. */
 const RUN_TOWARD_END = 200;
 
-/** What the pedal and the bar can ask of the chart on screen. */
+/** What the pedal and the bar can ask of the chart or PDF on screen. */
 export interface ChartReader {
   /** Moves most of a screen, and says whether there were words left that way. */
   turn: (direction: Direction) => boolean;
