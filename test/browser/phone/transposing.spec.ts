@@ -26,7 +26,7 @@ test('the control names the key, counts quick taps, comes round past +11 and res
   await phone.button('Transpose up').click({ clickCount: 11 });
   await expect(keyButton(phone)).toHaveText('G → F# (+11)');
   await phone.tap('Transpose up');
-  await expect(keyButton(phone)).toHaveText('G (0)');
+  await expect(keyButton(phone)).toHaveText('Key of G');
 
   await phone.tap('Transpose down', 'Transpose down');
   await expect(keyButton(phone)).toHaveText('G → F (−2)');
@@ -59,7 +59,7 @@ test('a suggested capo lowers the shapes and keeps the key', async ({ phone }) =
   await openSong(phone, { key: 'Bb', lyrics: '[Bb]Ebb and [F/A]flow' });
   await phone.tap('No capo', 'Bb: capo 3, G shapes');
   await expect(chords(phone)).toHaveText(['G', 'D/F#']);
-  await expect(keyButton(phone)).toHaveText('Bb (0)');
+  await expect(keyButton(phone)).toHaveText('Key of Bb');
 });
 
 test("the text's capo is the starting one, and can be taken off", async ({ phone }) => {

@@ -16,7 +16,7 @@ const song = (key, transpose = 0, pickedKey = null, capo = null) => ({ key, tran
 
 test.each`
   key     | offset | picked  | capo | label              | spellAs  | shapes
-  ${'G'}  | ${0}   | ${null} | ${0} | ${'G (0)'}         | ${null}  | ${null}
+  ${'G'}  | ${0}   | ${null} | ${0} | ${'Key of G'}      | ${null}  | ${null}
   ${'G'}  | ${2}   | ${null} | ${0} | ${'G → A (+2)'}    | ${null}  | ${null}
   ${'G'}  | ${3}   | ${null} | ${0} | ${'G → A# (+3)'}   | ${'Bb'}  | ${null}
   ${'G'}  | ${3}   | ${'Bb'} | ${3} | ${'G → Bb (+3)'}   | ${null}  | ${'Capo 3, G shapes'}

@@ -60,13 +60,11 @@ const offsetLabel = (offset: number) => (offset > 0 ? `+${offset}` : offset < 0 
 export const isTransposed = (value: Transposition) =>
   value.transpose !== 0 || soundingKey(value) !== value.key;
 
-/** "G → A (+2)", "G (0)" or "No key (−1)" */
+/** "G → A (+2)", "Key of G", "No key" or "No key (−1)" */
 export function transpositionLabel(value: Transposition): string {
-  const offset = offsetLabel(value.transpose);
-  if (value.key === null) return `No key (${offset})`;
-  return isTransposed(value)
-    ? `${value.key} → ${soundingKey(value)} (${offset})`
-    : `${value.key} (${offset})`;
+  if (!isTransposed(value)) return value.key === null ? 'No key' : `Key of ${value.key}`;
+  const keys = value.key === null ? 'No key' : `${value.key} → ${soundingKey(value)}`;
+  return `${keys} (${offsetLabel(value.transpose)})`;
 }
 
 export const NO_TRANSPOSITION = { transpose: 0, pickedKey: null } satisfies TranspositionChange;

@@ -11,18 +11,18 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { AccessibilityInfo, View, type ViewProps } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { themedStyles } from '../../theme';
 import { Glyph, IconButton, Label, Touchable } from '../ui';
 
-interface KeyStepperProps extends Pick<ViewProps, 'style'> {
+interface KeyStepperProps {
   value: Transposition;
   caption?: string;
   onChange: (change: TranspositionChange) => void;
   onPressKey: () => void;
 }
 
-export function KeyStepper({ value, caption, onChange, onPressKey, style }: KeyStepperProps) {
+export function KeyStepper({ value, caption, onChange, onPressKey }: KeyStepperProps) {
   const styles = useStyles();
   const label = transpositionLabel(value);
 
@@ -32,7 +32,7 @@ export function KeyStepper({ value, caption, onChange, onPressKey, style }: KeyS
   }
 
   return (
-    <View style={[styles.row, style]}>
+    <>
       <View style={[styles.row, styles.pill]}>
         <IconButton
           icon={Minus}
@@ -42,19 +42,19 @@ export function KeyStepper({ value, caption, onChange, onPressKey, style }: KeyS
         <Touchable
           aria-label={[`Pick a key: ${label}`, caption].filter(Boolean).join(', ')}
           onPress={onPressKey}
-          style={[styles.row, styles.key]}
+          style={styles.key}
         >
-          <View style={styles.words}>
+          <View style={[styles.row, styles.name]}>
             <Label variant="strong" tone={isTransposed(value) ? 'green' : 'main'} style={styles.centred}>
               {label}
             </Label>
-            {!!caption && (
-              <Label variant="small" tone="second" style={styles.centred}>
-                {caption}
-              </Label>
-            )}
+            {!isTransposed(value) && <Glyph icon={ChevronDown} size={14} tone="second" />}
           </View>
-          <Glyph icon={ChevronDown} size={14} tone="second" />
+          {!!caption && (
+            <Label variant="small" tone="second" style={styles.centred}>
+              {caption}
+            </Label>
+          )}
         </Touchable>
         <IconButton
           icon={Plus}
@@ -69,14 +69,14 @@ export function KeyStepper({ value, caption, onChange, onPressKey, style }: KeyS
         disabled={!isTransposed(value)}
         onPress={() => changeAloud(NO_TRANSPOSITION)}
       />
-    </View>
+    </>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  pill: { flex: 1, marginEnd: GAPS.small, borderRadius: CORNERS.pill, backgroundColor: palette.quietFill },
-  key: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', gap: GAPS.tight },
-  words: { flexShrink: 1 },
-  centred: { textAlign: 'center' },
+  pill: { flex: 1, borderRadius: CORNERS.pill, backgroundColor: palette.quietFill },
+  key: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  name: { justifyContent: 'center', gap: GAPS.tight },
+  centred: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -3,19 +3,13 @@ import {
   type SaveTransposition,
   type Transposing,
 } from '@downstage/client/transposing';
-import {
-  betterSpelling,
-  capoLabel,
-  NO_CAPO,
-  pickKey,
-  type TranspositionChange,
-} from '@downstage/core/chords';
+import { betterSpelling, pickKey, type TranspositionChange } from '@downstage/core/chords';
 import { GAPS } from '@downstage/core/design';
-import Guitar from 'lucide-react-native/icons/guitar';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Sheet } from '../ui';
+import { CapoButton } from './CapoButton';
 import { CapoPicker } from './CapoPicker';
 import { KeyPicker } from './KeyPicker';
 import { KeyStepper } from './KeyStepper';
@@ -26,12 +20,14 @@ interface TransposeControlProps extends Transposing {
   caption?: string;
   /** For use inside a sheet: the pickers unfold in place and open no sheet of their own. */
   inline?: boolean;
+  /** For use at the foot of a screen: "Spell as" appears above, so that − and + never move. */
+  growsUp?: boolean;
 }
 
 type Picker = 'key' | 'capo';
 
 export function TransposeControl(props: TransposeControlProps) {
-  const { suggestedKey, onNameKey, caption, inline } = props;
+  const { suggestedKey, onNameKey, caption, inline, growsUp } = props;
   const [value, change] = useInstantTransposition(props.value, props.onChange);
   const [open, setOpen] = useState<Picker | null>(null);
   const toggle = (picker: Picker) => setOpen(open === picker ? null : picker);
@@ -48,27 +44,23 @@ export function TransposeControl(props: TransposeControlProps) {
     capo: <CapoPicker value={{ ...value, key: value.key ?? suggestedKey }} onPick={pick} />,
   };
 
+  const spellingOffer = spelling !== null && (
+    <Chip
+      icon={SpellCheck}
+      label={`Spell as ${spelling}`}
+      onPress={() => change(pickKey(value, spelling))}
+      style={styles.offer}
+    />
+  );
+
   return (
     <View>
-      <View style={styles.wrapping}>
-        <KeyStepper
-          value={value}
-          caption={caption}
-          onChange={change}
-          onPressKey={() => toggle('key')}
-          style={styles.half}
-        />
-        <View style={[styles.wrapping, styles.half]}>
-          <Chip icon={Guitar} label={capoLabel(value) ?? NO_CAPO} onPress={() => toggle('capo')} />
-          {spelling !== null && (
-            <Chip
-              icon={SpellCheck}
-              label={`Spell as ${spelling}`}
-              onPress={() => change(pickKey(value, spelling))}
-            />
-          )}
-        </View>
+      {growsUp && spellingOffer}
+      <View style={styles.row}>
+        <KeyStepper value={value} caption={caption} onChange={change} onPressKey={() => toggle('key')} />
+        <CapoButton value={value} onPress={() => toggle('capo')} />
       </View>
+      {!growsUp && spellingOffer}
       {inline ? (
         open && <View style={styles.unfolded}>{pickers[open]}</View>
       ) : (
@@ -86,8 +78,7 @@ export function TransposeControl(props: TransposeControlProps) {
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAPS.small },
-  // Side by side where there is room. Neither half's size depends on its text, so − and + never move.
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 290 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.tight },
+  offer: { alignSelf: 'flex-start' },
   unfolded: { gap: GAPS.large, paddingTop: GAPS.small },
 });

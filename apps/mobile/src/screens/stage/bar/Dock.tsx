@@ -57,6 +57,6 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: GAPS.medium,
-    paddingTop: GAPS.medium,
+    paddingTop: GAPS.small,
   },
 }));

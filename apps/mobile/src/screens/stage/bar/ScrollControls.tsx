@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph, IconButton, Label, Touchable } from '../../../components/ui';
 import { useStage, useStageState } from '../StageContext';
 
-const PLAY_DISC = 64;
+const PLAY_DISC = 56;
 
 export function ScrollControls({ song, onEndWithMusic }: { song: Song; onEndWithMusic: () => void }) {
   const stage = useStage();

@@ -17,6 +17,7 @@ function StageTransposing({ page }: { page: SongPage }) {
     <View style={styles.half}>
       <TransposeControl
         {...useTransposing(page.song, page.listed?.item)}
+        growsUp
         caption={transposeScope(page)}
         onChange={(change) => stage.transpose(page, change)}
         onNameKey={(key) => stage.nameKey(page, key)}
@@ -74,7 +75,13 @@ export const SongControls = memo(function SongControls({ page, reader }: SongCon
 const styles = StyleSheet.create({
   rows: { gap: GAPS.tight },
   // Side by side on a tablet.
-  halves: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.section },
+  halves: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAPS.section,
+    rowGap: GAPS.small,
+  },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
   choices: { flexDirection: 'row', gap: GAPS.small },
   choice: { flex: 1 },

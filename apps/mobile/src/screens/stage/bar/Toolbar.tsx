@@ -48,7 +48,7 @@ export function Toolbar({ onNotes, onOrder, onLeave }: ToolbarActions) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: GAPS.tight },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAPS.tight },
   rail: { flex: 1, alignItems: 'flex-end', padding: GAPS.tight },
   clock: { flex: 1, alignItems: 'flex-start' },
 });
