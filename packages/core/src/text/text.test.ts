@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { countOf, foldText, shorten, utf8Length } from '.';
+import { countOf, dotted, foldText, shorten, utf8Length } from '.';
 
 it.each([
   ['  Don’t STOP,\nnow! ', 'dont stop now'],
@@ -32,4 +32,8 @@ it('counts with separators and plurals', () => {
     '1 song',
     '10,000 songs',
   ]);
+});
+
+it('keeps a right-to-left name from reordering the details beside it', () => {
+  expect(dotted('הנמל', null, '96 BPM')).toBe('\u200eהנמל\u200e · 96 BPM');
 });
