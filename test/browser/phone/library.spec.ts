@@ -32,12 +32,14 @@ test('a new song appears in the Library, and a search finds it', async ({ phone 
   await expect(rowsOf(phone)).toHaveText([/River Road/]);
 });
 
-test('songs sort by title, artist or key', async ({ phone }) => {
+test('songs sort by title, artist or key, and stay so after a restart', async ({ phone }) => {
   await phone.start({ songs: SONGS });
   await expect(rowsOf(phone)).toHaveText([/Anchor/, /Été/, /River/]);
   await phone.page.getByRole('radio', { name: 'Artist' }).click();
   await expect(rowsOf(phone)).toHaveText([/Été/, /River/, /Anchor/]);
   await phone.page.getByRole('radio', { name: 'Key' }).click();
+  await expect(rowsOf(phone)).toHaveText([/River/, /Anchor/, /Été/]);
+  await phone.restart();
   await expect(rowsOf(phone)).toHaveText([/River/, /Anchor/, /Été/]);
 });
 

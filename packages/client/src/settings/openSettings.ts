@@ -3,7 +3,8 @@ import { songFieldSchemas } from '@downstage/core/records';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { Preferences } from '../services';
-import { createQueue, failAsStorageError } from '../storage';
+import { createQueue } from '../pacing';
+import { failAsStorageError } from '../storage';
 import { readPreference } from './readPreference';
 
 const KEY = 'settings';

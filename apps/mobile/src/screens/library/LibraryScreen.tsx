@@ -1,7 +1,7 @@
+import { useClient } from '@downstage/client';
 import { useLibrary } from '@downstage/client/library';
 import { useSongSearch } from '@downstage/client/songs';
 import { GAPS } from '@downstage/core/design';
-import type { SongSort } from '@downstage/core/library';
 import { countOf } from '@downstage/core/text';
 import { EMPTY_STATES } from '@downstage/core/wording';
 import FolderInput from 'lucide-react-native/icons/folder-input';
@@ -25,11 +25,11 @@ import { useStackNavigation } from '../../navigation/routes';
 import { LibraryRow } from './LibraryRow';
 import { LongSyncNote } from './LongSyncNote';
 
-const SORTS: [SongSort, string][] = [
+const SORTS = [
   ['title', 'Title'],
   ['artist', 'Artist'],
   ['key', 'Key'],
-];
+] as const;
 
 const renderSong = (songId: string, lyricQuery: string | null) => (
   <LibraryRow songId={songId} lyricQuery={lyricQuery} />
@@ -37,15 +37,23 @@ const renderSong = (songId: string, lyricQuery: string | null) => (
 
 function SearchableSongs() {
   const [query, setQuery] = useState('');
-  const [sort, setSort] = useState<SongSort>('title');
+  const { settings, notices } = useClient();
+  // Held here as well, so that the list still sorts when the choice cannot be saved.
+  const [sort, setSort] = useState(settings.store.getState().librarySort);
   const search = useSongSearch(query, sort);
+
+  function sortBy(librarySort: typeof sort) {
+    setSort(librarySort);
+    void notices.attempt(settings.change({ librarySort }));
+  }
+
   return (
     <>
       <View style={styles.controls}>
         <SearchField value={query} onChangeText={setQuery} />
         <View style={styles.sorts} role="radiogroup" aria-label="Sort by">
           {SORTS.map(([value, label]) => (
-            <Chip key={value} label={label} selected={sort === value} onPress={() => setSort(value)} />
+            <Chip key={value} label={label} selected={sort === value} onPress={() => sortBy(value)} />
           ))}
           {query.trim() !== '' && (
             <Label variant="small" tone="third" figures style={styles.count}>
