@@ -1,5 +1,5 @@
 import { readSources } from '@downstage/client/importing';
-import { createSlicer } from '@downstage/client/storage';
+import { createSlicer } from '@downstage/client/pacing';
 import { chartContents, readChart, suggestKey, type ChartOptions } from '@downstage/core/charts';
 import { NO_TRANSPOSITION, parseKey, pickKey } from '@downstage/core/chords';
 import { planImport, type ImportedSong, type Remark } from '@downstage/core/importing';

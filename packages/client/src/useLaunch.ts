@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { messageOf } from './notices/createNotices';
+import { messageOf } from './notices/messageOf';
 import { openClient, type Client, type ClientOptions } from './openClient';
 import type { ClientServices, Unsubscribe } from './services';
 import { syncAutomatically, type SyncSchedule } from './sync/syncAutomatically';
 
 export type LaunchOptions = ClientOptions & SyncSchedule;
 
-export type Launch =
+type Launch =
   | { stage: 'opening' }
   | { stage: 'ready'; client: Client }
   | { stage: 'unreadable'; detail: string; retry: () => void };

@@ -1,4 +1,5 @@
-import { asWritten, createLyricSearch, createQueue, type LibraryStorage } from '@downstage/client/storage';
+import { createQueue } from '@downstage/client/pacing';
+import { asWritten, createLyricSearch, type LibraryStorage } from '@downstage/client/storage';
 import { byId } from '@downstage/core/records';
 import type { SqlDriver } from './driver';
 import { migrate } from './migrations';

@@ -1,5 +1,5 @@
+import { inBatches } from '@downstage/client/pacing';
 import {
-  inBatches,
   indexStoredSong,
   type AccountLink,
   type IndexedSong,

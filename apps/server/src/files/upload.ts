@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { FILE_TOO_LARGE, HEAD_BYTES, kindOfFile } from '@downstage/core/attachments';
-import { LIMITS, type AttachmentKind } from '@downstage/core/records';
+import { HEAD_BYTES, kindOfFile } from '@downstage/core/attachments';
+import { FILE_TOO_LARGE, LIMITS, type AttachmentKind } from '@downstage/core/records';
 import { formatCount } from '@downstage/core/text';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';

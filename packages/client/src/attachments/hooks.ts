@@ -34,7 +34,7 @@ export function useFileStatus(attachmentId: string | null): FileStatus | null {
   return { attachment, onDevice, uploadState, progress, problem };
 }
 
-export interface MissingFile {
+interface MissingFile {
   song: SongSummary;
   kind: AttachmentKind;
 }

@@ -1,7 +1,7 @@
 import { writeExport, type ExportFile, type ExportFormat } from '@downstage/core/exporting';
 import { byId, type Song } from '@downstage/core/records';
 import { localDay } from '@downstage/core/time';
-import { createSlicer, inBatches } from '../storage';
+import { createSlicer, inBatches } from '../pacing';
 import type { Library } from '../library';
 
 const READ_BATCH = 500;

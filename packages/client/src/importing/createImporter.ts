@@ -9,12 +9,12 @@ import {
   type Source,
 } from '@downstage/core/importing';
 import { createStore } from 'zustand';
-import { messageOf } from '../notices/createNotices';
+import { messageOf } from '../notices/messageOf';
 import type { Client } from '../openClient';
 import type { PickedFile } from '../services';
 import { readSources } from './readSources';
 import { savePlan } from './savePlan';
-import { createSlicer, type RunInSlices } from '../storage';
+import { createSlicer, type RunInSlices } from '../pacing';
 
 export interface ImportState {
   /** Null while no import is open. */

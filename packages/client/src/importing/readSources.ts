@@ -1,6 +1,6 @@
 import { bytesNeeded, checkSelection, readSource, type Source } from '@downstage/core/importing';
 import type { PickedFile } from '../services';
-import { inBatches, type RunInSlices } from '../storage';
+import { inBatches, type RunInSlices } from '../pacing';
 
 const FILES_AT_ONCE = 50;
 const UNREADABLE = 'This file could not be opened. Check that it is still there, and pick it again.';

@@ -10,7 +10,8 @@ import { byId, type SongFields } from '@downstage/core/records';
 import { editedRecords, newRecord, type Library } from '../library';
 import type { Client } from '../openClient';
 import type { PickedFile } from '../services';
-import { createSlicer, type Stored } from '../storage';
+import { createSlicer } from '../pacing';
+import type { Stored } from '../storage';
 
 interface Change {
   id: string;

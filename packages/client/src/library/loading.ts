@@ -1,4 +1,5 @@
-import { breathe, type LibraryStorage, type StoredSummary, type Written } from '../storage';
+import { breathe } from '../pacing';
+import type { LibraryStorage, StoredSummary, Written } from '../storage';
 
 /** Enough songs to fill a tablet's screen. The rest load behind them. */
 export const FIRST_PAGE = 60;

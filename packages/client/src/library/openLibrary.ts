@@ -1,11 +1,10 @@
 import { byId, type Author } from '@downstage/core/records';
 import { createStore } from 'zustand';
 import type { ClientServices } from '../services';
+import { createQueue, gathering } from '../pacing';
 import {
   asWritten,
-  createQueue,
   failAsStorageError,
-  gathering,
   indexStoredSong,
   type AccountLink,
   type LibraryStorage,

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { messageOf } from './messageOf';
 
 export interface Notice {
   id: number;
@@ -7,16 +8,11 @@ export interface Notice {
   action?: { label: string; run: () => void };
 }
 
-export type Notices = ReturnType<typeof createNotices>;
-
 const MOST_AT_ONCE = 2;
 const MS_PER_CHARACTER = 55;
 
 const showingTime = ({ text, isError, action }: Notice) =>
   Math.max(action ? 5000 : isError ? 3800 : 2400, text.length * MS_PER_CHARACTER);
-
-export const messageOf = (error: unknown) =>
-  error instanceof Error && error.message ? error.message : 'Something went wrong. Please try again.';
 
 /** The toasts on screen. */
 export function createNotices() {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-export interface Question<Value = unknown> {
+interface Question<Value = unknown> {
   title: string;
   message: string;
   answers: { label: string; value: Value; destructive?: boolean }[];
@@ -8,7 +8,7 @@ export interface Question<Value = unknown> {
   cancelLabel?: string;
 }
 
-export interface OpenQuestion extends Question {
+interface OpenQuestion extends Question {
   answer: (value: unknown) => void;
 }
 

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 import { useClient } from '../context';
 
-export { messageOf, type Notice } from './createNotices';
+export type { Notice } from './createNotices';
+export { messageOf } from './messageOf';
 
 export const useShownNotices = () => useStore(useClient().notices.store, ({ shown }) => shown);
 

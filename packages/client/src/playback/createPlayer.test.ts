@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { breathe } from '../storage';
+import { breathe } from '../pacing';
 import { createPlayer } from './createPlayer';
 
 const track = (uri) => ({ uri, title: uri, artist: null });

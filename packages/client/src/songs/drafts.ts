@@ -3,7 +3,7 @@ import type { SongForm } from '@downstage/core/songs';
 import { z } from 'zod';
 import type { Preferences } from '../services';
 import { readPreference } from '../settings/readPreference';
-import { createQueue } from '../storage';
+import { createQueue } from '../pacing';
 
 /** An editor's unsaved text, with the version that it started from. It outlives the app being killed. */
 export interface Draft {

@@ -3,7 +3,7 @@ import { foldText } from '@downstage/core/text';
 import { useEffect, useMemo, useState } from 'react';
 import { useClient } from '../context';
 import { useLibrary, useSong } from '../library';
-import { createQueue } from '../storage';
+import { createQueue } from '../pacing';
 
 interface LyricHits {
   query: string;

@@ -15,9 +15,3 @@ export const asWritten = (writes: Writes, indexed: IndexedSong[]): Written => ({
   ...writes,
   summaries: indexed.map(({ summary }) => summary),
 });
-
-export function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>
-    items.slice(batch * size, (batch + 1) * size),
-  );
-}

@@ -1,6 +1,5 @@
-import { inBatches, type IndexedSong } from './indexing';
-import { createQueue } from './queue';
-import { createSlicer } from './slices';
+import { createQueue, createSlicer, inBatches } from '../pacing';
+import type { IndexedSong } from './indexing';
 
 export type SearchEntry = [songId: string, searchText: string];
 

@@ -11,7 +11,7 @@ import type { Found, Stored, StoredSet, SyncMark } from '../storage';
 
 const SYNCED: SyncMark = { syncState: 'synced', syncMessage: null };
 
-export const perKind = (list: <Kind extends RecordKind>(kind: Kind) => Stored<Kind>[]): StoredSet => ({
+const perKind = (list: <Kind extends RecordKind>(kind: Kind) => Stored<Kind>[]): StoredSet => ({
   songs: list('songs'),
   setlists: list('setlists'),
   attachments: list('attachments'),

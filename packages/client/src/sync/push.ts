@@ -2,7 +2,8 @@ import { fromWire, toWire, type PushAnswer, type Refusal } from '@downstage/core
 import { RECORD_KINDS, sameVersion, type RecordKind } from '@downstage/core/records';
 import { requireSession } from '../account/session';
 import { hasStatus, request, requireField, type ServerError } from '../api';
-import { inBatches, type Stored } from '../storage';
+import { inBatches } from '../pacing';
+import type { Stored } from '../storage';
 import { absorb, countIn, idsOf } from './absorb';
 import { SMALL_BATCH, type Exchange, type Pace } from './exchange';
 

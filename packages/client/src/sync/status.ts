@@ -6,7 +6,7 @@ import type { LibraryState } from '../library';
 import type { SyncState } from './createSync';
 import type { SyncProgress } from './exchange';
 
-export interface Backlog {
+interface Backlog {
   /** Records and files that the server does not have yet, refused ones included. */
   waiting: number;
   refused: { id: string; name: string; message: string }[];
@@ -33,7 +33,7 @@ export const progressLabel = (progress: SyncProgress) =>
     ? `Backing up: ${formatCount(progress.done)} of ${formatCount(progress.total)}`
     : `Fetching your library: ${countOf(progress.done, 'song')} so far`;
 
-export interface SyncHeadline {
+interface SyncHeadline {
   tone: 'good' | 'waiting' | 'bad';
   title: string;
   detail: string;

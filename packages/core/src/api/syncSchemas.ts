@@ -32,12 +32,12 @@ const historySchema = z.object({
 const versioned = { id: idSchema, updatedAt: instant, history: historySchema.optional() };
 const notes = songFieldSchemas.notes.nullable();
 
-export const wireSongSchema = z
+const wireSongSchema = z
   .object({ ...songFieldSchemas, notes })
   .partial()
   .extend({ ...versioned, title: songFieldSchemas.title });
 
-export const wireSetlistSchema = z
+const wireSetlistSchema = z
   .object({ ...setlistFieldSchemas, notes })
   .partial()
   .extend({ ...versioned, name: setlistFieldSchemas.name });
@@ -51,7 +51,7 @@ export const wireItemSchema = z
     error: 'A song item needs a song.',
   });
 
-export const wireAttachmentSchema = z
+const wireAttachmentSchema = z
   .object({ ...attachmentFieldSchemas, ...versioned })
   .partial({ remoteKey: true, deleted: true, updatedAt: true });
 

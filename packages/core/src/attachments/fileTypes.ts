@@ -1,4 +1,4 @@
-import { LIMITS, type AttachmentKind } from '../records';
+import { FILE_TOO_LARGE, LIMITS, type AttachmentKind } from '../records';
 
 export const ATTACHMENT_KINDS = ['mp3', 'pdf'] as const satisfies AttachmentKind[];
 
@@ -9,8 +9,6 @@ export const ATTACHMENT_FIELD = { mp3: 'audioId', pdf: 'pdfId' } as const;
 
 /** How much of a file `kindOfFile` needs: a PDF's header may start anywhere in its first kilobyte. */
 export const HEAD_BYTES = 1024;
-
-export const FILE_TOO_LARGE = 'File too large';
 
 function startsWithMp3Frame(head: Uint8Array): boolean {
   // Some encoders pad the start with zeros.

@@ -1,12 +1,12 @@
 import type { Attachment, SongFields } from '../records';
 
-type SongsById = ReadonlyMap<string, Pick<SongFields, 'audioId' | 'pdfId'>>;
+type FileIdsBySong = ReadonlyMap<string, Pick<SongFields, 'audioId' | 'pdfId'>>;
 
-export function isNamedBySong({ id, songId }: Attachment, songs: SongsById): boolean {
+export function isNamedBySong({ id, songId }: Attachment, songs: FileIdsBySong): boolean {
   const song = songs.get(songId);
   return song?.audioId === id || song?.pdfId === id;
 }
 
 /** Whether a file's bytes must be kept. The song's word counts for more than the attachment's `deleted`. */
-export const isInUse = (attachment: Attachment, songs: SongsById) =>
+export const isInUse = (attachment: Attachment, songs: FileIdsBySong) =>
   !attachment.deleted || isNamedBySong(attachment, songs);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { utf8Length } from '../text';
-import { LIMITS } from './limits';
+import { FILE_TOO_LARGE, LIMITS } from './limits';
 
 /** Each value's rule and message, declared once for the forms, the importers and the server. */
 
@@ -78,7 +78,7 @@ export const attachmentFieldSchemas = {
   songId: idSchema,
   kind: z.enum(['mp3', 'pdf'], 'An attachment must be an MP3 or a PDF.'),
   fileName: requiredText('File name', LIMITS.fileNameLength),
-  sizeBytes: z.int().min(0).max(LIMITS.fileBytes, 'File too large'),
+  sizeBytes: z.int().min(0).max(LIMITS.fileBytes, FILE_TOO_LARGE),
   remoteKey: shortText('File key', 100).nullable(),
   deleted: z.boolean(),
 };

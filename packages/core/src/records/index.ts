@@ -2,7 +2,7 @@ export { byId } from './byId';
 export { createRecord, editRecord, lastEditedAt, type Author } from './edit';
 export * from './fieldSchemas';
 export { RECORD_KINDS } from './kinds';
-export { LIMITS } from './limits';
+export { FILE_TOO_LARGE, LIMITS } from './limits';
 export { mergeRecords, sameVersion } from './merge';
 export { shownNotes, typedNotes } from './notes';
 export type * from './types';

@@ -19,3 +19,5 @@ export const LIMITS = {
   fileNameLength: 255,
   fileBytes: 50 * 1024 * 1024,
 } as const;
+
+export const FILE_TOO_LARGE = 'File too large';

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { compareText } from '../text';
 import { fieldNames, KIND_RULES, type KindRules } from './kinds';
 import type { ConflictCopy, FieldsByKind, History, RecordKind, RecordOf, Seen, Stamp } from './types';
 
@@ -37,7 +38,9 @@ function mergeCopies(copies: ConflictCopy[]): ConflictCopy[] {
     const rivalStays = rival.length === text.length ? rival < text : rival.length < text.length;
     textByKey.set(key, rivalStays ? rival : text);
   }
-  return [...textByKey].map(([key, text]) => ({ key, text })).sort((a, b) => (a.key < b.key ? -1 : 1));
+  return [...textByKey]
+    .map(([key, text]) => ({ key, text }))
+    .sort((one, other) => compareText(one.key, other.key));
 }
 
 /**

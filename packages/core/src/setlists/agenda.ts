@@ -1,7 +1,7 @@
 import { lastEditedAt, type Setlist } from '../records';
 import { compareText } from '../text';
 
-export interface AgendaSection<Entry> {
+interface AgendaSection<Entry> {
   title: 'Upcoming' | 'No date' | 'Past';
   setlists: Entry[];
 }

@@ -4,12 +4,12 @@ import { formatLength, formatTotal } from '../time';
 import { setName } from './labels';
 import { playedKey, type PlannedSong, type ShowPlan } from './plan';
 
-export interface ChangeGroup {
+interface ChangeGroup {
   heading: 'Added' | 'Dropped' | 'Moved' | 'In another key';
   songs: { itemId: string; title: string; detail: string }[];
 }
 
-export interface SetlistChanges {
+interface SetlistChanges {
   /** "3 changes" or "No changes" */
   summary: string;
   /** Only the groups that have songs. */

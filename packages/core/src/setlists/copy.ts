@@ -5,7 +5,7 @@ import type { SongsById } from './visibleOrder';
 
 const SUFFIX = ' copy';
 
-export interface SetlistCopy {
+interface SetlistCopy {
   fields: SetlistFields;
   /** Titles of the deleted songs that were left out, each once. */
   leftOut: string[];

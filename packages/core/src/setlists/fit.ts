@@ -12,7 +12,7 @@ export interface Fit {
   lengthSec: number;
 }
 
-export interface FitRequest {
+interface FitRequest {
   set: PlannedSet;
   gapSec: number;
   /** Songs that may be brought in. Of two with the same length, the earlier is suggested. */

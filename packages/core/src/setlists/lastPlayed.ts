@@ -1,6 +1,6 @@
 import type { Setlist } from '../records';
 import { compareText, dotted, foldText } from '../text';
-import { dayParts } from '../time';
+import { formatShortDay } from '../time';
 
 export interface LastPlayed {
   day: string;
@@ -37,17 +37,12 @@ export function lastPlayedBySong(
   return played;
 }
 
-function shortDay(day: string): string {
-  const { dayOfMonth, month, year } = dayParts(day);
-  return `${dayOfMonth} ${month} ${year}`;
-}
-
 export function lastPlayedLabel(played: LastPlayed | undefined): string | null {
   if (!played) return null;
   const { day, venue, dayAtThisVenue } = played;
-  const when = `Last played ${shortDay(day)}`;
+  const when = `Last played ${formatShortDay(day)}`;
   if (dayAtThisVenue === null) return venue ? `${when} at ${venue}` : when;
   return dayAtThisVenue === day
     ? `${when} at this venue`
-    : dotted(when, `here on ${shortDay(dayAtThisVenue)}`);
+    : dotted(when, `here on ${formatShortDay(dayAtThisVenue)}`);
 }

@@ -50,7 +50,7 @@ export interface ShowPlan {
   showSec: number;
 }
 
-export type PlanFields = Pick<SetlistFields, 'items' | 'gapSec' | 'setTargetSec'>;
+type PlanFields = Pick<SetlistFields, 'items' | 'gapSec' | 'setTargetSec'>;
 
 const songOf = ({ song }: PlannedSong) => song;
 const endOf = ({ startSec, song }: PlannedSong) => startSec + (song.durationSec ?? 0);

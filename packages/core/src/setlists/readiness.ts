@@ -1,9 +1,10 @@
 import type { SongSummary } from '../library';
+import { KIND_LABELS } from '../media';
 import type { AttachmentKind, SetlistItem } from '../records';
 import { countOf } from '../text';
 import type { SongsById } from './visibleOrder';
 
-export interface Readiness {
+interface Readiness {
   /** "Ready offline", or "1 song and 2 files missing" */
   label: string;
   /** What is not on this device, by name. */
@@ -22,7 +23,7 @@ export function offlineReadiness(
   }
   const missing = [
     ...absent.values(),
-    ...missingFiles.map(({ song, kind }) => `${song.title} (${kind.toUpperCase()})`),
+    ...missingFiles.map(({ song, kind }) => `${song.title} (${KIND_LABELS[kind].name})`),
   ];
   const counts = [
     absent.size && countOf(absent.size, 'song'),

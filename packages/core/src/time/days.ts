@@ -20,11 +20,14 @@ export function dayParts(day: string) {
   };
 }
 
-/** "Fri 8 Jan 2027" */
-export function formatDay(day: string): string {
-  const { weekday, dayOfMonth, month, year } = dayParts(day);
-  return `${weekday} ${dayOfMonth} ${month} ${year}`;
+/** "8 Jan 2027" */
+export function formatShortDay(day: string): string {
+  const { dayOfMonth, month, year } = dayParts(day);
+  return `${dayOfMonth} ${month} ${year}`;
 }
+
+/** "Fri 8 Jan 2027" */
+export const formatDay = (day: string) => `${dayParts(day).weekday} ${formatShortDay(day)}`;
 
 /** "today at 20:45" or "Fri 8 Jan 2027 at 20:45", in the device's time zone. */
 export function formatMoment(instant: number, now: number): string {

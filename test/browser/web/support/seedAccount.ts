@@ -1,5 +1,5 @@
 import { toWire } from '@downstage/core/api';
-import { inBatches } from '@downstage/client/storage';
+import { inBatches } from '@downstage/client/pacing';
 import { buildLibrary, type LibraryPlan } from '../../../../dev/samples/library';
 import type { TestFile } from '../../support/files';
 

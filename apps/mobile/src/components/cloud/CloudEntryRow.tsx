@@ -1,6 +1,7 @@
-import { FILE_TOO_LARGE, formatSize } from '@downstage/core/attachments';
+import { formatSize } from '@downstage/core/attachments';
 import { GAPS } from '@downstage/core/design';
 import { fileKindOf, isTooLarge } from '@downstage/core/importing';
+import { FILE_TOO_LARGE } from '@downstage/core/records';
 import { dotted } from '@downstage/core/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';

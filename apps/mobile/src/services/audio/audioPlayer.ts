@@ -1,5 +1,5 @@
 import type { AudioPlayer, Playback } from '@downstage/client/playback';
-import { createQueue } from '@downstage/client/storage';
+import { createQueue } from '@downstage/client/pacing';
 import TrackPlayer, { RepeatMode, State } from 'react-native-track-player';
 import { setUpPlayer } from './setUpPlayer';
 

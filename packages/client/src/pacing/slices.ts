@@ -1,7 +1,15 @@
 import type { Work } from '@downstage/core/importing';
-import { breathe } from './queue';
 
 const SLICE_MS = 24;
+
+/** Lets the screen draw and take input. Awaiting a promise alone does not. */
+export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
+
+export function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>
+    items.slice(batch * size, (batch + 1) * size),
+  );
+}
 
 export type RunInSlices = ReturnType<typeof createSlicer>;
 

@@ -20,6 +20,3 @@ export function gathering<Item>(
     return done;
   };
 }
-
-/** Lets the screen draw and take input. Awaiting a promise alone does not. */
-export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));

@@ -1,0 +1,3 @@
+export * from './coalesce';
+export * from './queue';
+export * from './slices';
