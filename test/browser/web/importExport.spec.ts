@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { boxOf } from '../support/Finger';
 import { expect, fileOf, SAMPLE_PDF, SMALL_GIG, test } from './support';
 
 test('a spreadsheet is mapped and previewed before it is imported', async ({ desk, page }) => {
@@ -51,3 +52,25 @@ for (const format of ['CSV', 'ChordPro']) {
     await expect(desk.control('Nothing to import')).toBeDisabled();
   });
 }
+
+test('a dropped folder brings the files in it and in its folders', async ({
+  desk,
+  page,
+  context,
+}, testInfo) => {
+  const folder = testInfo.outputPath('Songbook');
+  await mkdir(`${folder}/Shanties`, { recursive: true });
+  await writeFile(`${folder}/.DS_Store`, '');
+  await writeFile(`${folder}/Anchor.cho`, '[G]Anchor');
+  for (let number = 1; number <= 120; number++)
+    await writeFile(`${folder}/Shanties/Haul ${number}.txt`, 'Haul');
+
+  await desk.start();
+  await desk.goTo('Import and export');
+  const { x, y } = await boxOf(page.getByText('Drop files here'));
+  const browser = await context.newCDPSession(page);
+  const data = { items: [], files: [folder], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const)
+    await browser.send('Input.dispatchDragEvent', { type, x, y, data });
+  await expect(page.getByText('121 valid songs of 121')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { PickedFile } from '@downstage/client';
 import { useState, type DragEvent } from 'react';
-import { toPickedFile } from '../services/pickedFiles';
+import { droppedFiles } from '../services/pickedFiles';
 
 /** Props for an element that takes dropped files. It has `data-file-over` while one is held above it. */
 export function useFileDrop(onFiles: (files: PickedFile[]) => unknown) {
@@ -13,10 +13,10 @@ export function useFileDrop(onFiles: (files: PickedFile[]) => unknown) {
       event.preventDefault();
       setOver(true);
     },
-    onDrop(event: DragEvent) {
+    async onDrop(event: DragEvent) {
       event.preventDefault();
       setOver(false);
-      onFiles([...event.dataTransfer.files].map(toPickedFile));
+      onFiles(await droppedFiles(event.dataTransfer));
     },
   };
 }

@@ -31,7 +31,7 @@ export function ImportPage() {
             <FolderInput />
           </span>
           <h2>Drop files here</h2>
-          <p>You see a preview before anything is added.</p>
+          <p>Whole folders work too. You see a preview before anything is added.</p>
           <div className="cluster">
             <Button
               kind="solid"
