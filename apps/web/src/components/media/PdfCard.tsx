@@ -21,6 +21,7 @@ export function PdfCard({ attachmentId }: { attachmentId: string }) {
           <IconButton
             icon={ChevronLeft}
             label="Previous page"
+            data-repeats
             disabled={page <= 1}
             onClick={() => setPage(page - 1)}
           />
@@ -28,6 +29,7 @@ export function PdfCard({ attachmentId }: { attachmentId: string }) {
           <IconButton
             icon={ChevronRight}
             label="Next page"
+            data-repeats
             disabled={page >= pageCount}
             onClick={() => setPage(page + 1)}
           />

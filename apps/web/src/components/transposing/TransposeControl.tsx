@@ -38,6 +38,7 @@ export function TransposeControl({
         <IconButton
           icon={Minus}
           label="Transpose down"
+          data-repeats
           onClick={() => change(stepTransposition(value, -1))}
         />
         <Popover
@@ -57,7 +58,12 @@ export function TransposeControl({
         >
           {(close) => <KeyPicker {...transposing} value={value} onPick={pickAnd(close)} />}
         </Popover>
-        <IconButton icon={Plus} label="Transpose up" onClick={() => change(stepTransposition(value, 1))} />
+        <IconButton
+          icon={Plus}
+          label="Transpose up"
+          data-repeats
+          onClick={() => change(stepTransposition(value, 1))}
+        />
       </div>
       <Popover
         label="Capo"

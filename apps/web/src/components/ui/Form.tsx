@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { useBackToClose } from '../../hooks/useBackToClose';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -37,6 +38,7 @@ interface FormDialogProps {
 }
 
 export function FormDialog({ title, form, action = 'Save', destructive, children }: FormDialogProps) {
+  useBackToClose(form.cancel);
   return (
     <Dialog title={title} onClose={form.cancel}>
       <Form onSubmit={form.submit}>

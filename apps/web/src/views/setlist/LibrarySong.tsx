@@ -51,8 +51,7 @@ export function LibrarySong({ songId, lyricQuery, isListed, played, isDraggable,
       // dnd-kit would describe it as something to drag with the keyboard.
       aria-roledescription="button"
       aria-describedby={isDraggable ? LIBRARY_HINT_ID : undefined}
-      // The second click of a double click would add it twice.
-      onClick={({ detail }) => detail < 2 && onAdd(songId)}
+      onClick={() => onAdd(songId)}
     >
       <KeyTile name={soundingKey(song)} />
       <span className="words one-line">

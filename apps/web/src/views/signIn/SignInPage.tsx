@@ -59,6 +59,9 @@ export function SignInPage({ mode }: { mode: SignInMode }) {
             <p className="quiet">{lead}</p>
           </header>
           <SignInForm mode={mode} />
+          {mode === 'signIn' && (
+            <p className="small">Forgot your password? Whoever runs this site can reset it.</p>
+          )}
         </div>
         <p className="quiet">
           {question}{' '}

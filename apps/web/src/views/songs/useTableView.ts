@@ -34,8 +34,8 @@ const writeView = ({ query, sort, descending }: TableView) => ({
 /** The search and the order, which the address keeps. They are state too, since it changes too late to type into. */
 export function useTableView() {
   const [address, setAddress] = useSearchParams();
-  const { key } = useLocation();
-  const isOwnChange = useNavigationType() === NavigationType.Replace;
+  const { key, state } = useLocation();
+  const isOwnChange = useNavigationType() === NavigationType.Replace && state?.fromTable;
   const [view, setView] = useState(() => readView(address));
   const [seenKey, setSeenKey] = useState(key);
 
@@ -45,7 +45,7 @@ export function useTableView() {
   }
 
   const keepInAddress = (kept: TableView) =>
-    setAddress(writeView(kept), { replace: true, preventScrollReset: true });
+    setAddress(writeView(kept), { replace: true, preventScrollReset: true, state: { fromTable: true } });
   const rememberQuery = () => {
     if (view.query !== readView(address).query) keepInAddress(view);
   };

@@ -29,8 +29,20 @@ export function NewBreakDialog({
       <BreakFields form={form} />
       <div className="break-place">
         <strong role="status">{place}</strong>
-        <IconButton icon={ChevronUp} label="One song earlier" aria-disabled={!earlier} onClick={earlier} />
-        <IconButton icon={ChevronDown} label="One song later" aria-disabled={!later} onClick={later} />
+        <IconButton
+          icon={ChevronUp}
+          label="One song earlier"
+          data-repeats
+          aria-disabled={!earlier}
+          onClick={earlier}
+        />
+        <IconButton
+          icon={ChevronDown}
+          label="One song later"
+          data-repeats
+          aria-disabled={!later}
+          onClick={later}
+        />
       </div>
     </FormDialog>
   );

@@ -9,6 +9,7 @@ import { useNavigate } from 'react-router';
 import { ChartView } from '../../../components/chart/ChartView';
 import { TransposeControl } from '../../../components/transposing/TransposeControl';
 import { Banner, Button, Dialog, Field, Form } from '../../../components/ui';
+import { useBackToClose } from '../../../hooks/useBackToClose';
 import { songPath } from '../../../paths';
 import type { MoveRow, SetlistDialogProps } from './types';
 
@@ -59,6 +60,8 @@ export function SongItemDialog({ planned: { setlist, plan }, opened, onMove, onC
     onMove(item.id, toIndex);
     onClose();
   };
+
+  useBackToClose(saveThen(onClose));
 
   if (!song) return null;
   return (
