@@ -56,6 +56,15 @@ test('Back closes a dialog, and asks before it drops what was typed there', asyn
   await expect(page.getByRole('region', { name: 'Running order' })).toContainText('Drums start');
 });
 
+test('a reload in the middle of typing brings every letter back', async ({ desk, page }) => {
+  await desk.start();
+  await desk.click('Add song');
+  page.on('dialog', (warning) => warning.accept());
+  await desk.field('Lyrics').pressSequentially('no pause at all');
+  await page.reload();
+  await expect(desk.field('Lyrics')).toHaveValue('no pause at all');
+});
+
 test('signing out warns of unsaved text in another tab, and then leaves none of it', async ({
   desk,
   page,

@@ -48,14 +48,17 @@ export function useSongEditor(song: Song | null) {
   const lookForDraft = useEffectEvent(() => void readDraft(preferences, opened).then(restoreDraft));
   useEffect(() => lookForDraft(), []);
 
+  function keepDraft() {
+    if (hasDraft.current && !isFinished.current)
+      writeDraft(preferences, opened, isTyped ? { opened, texts } : undefined);
+  }
+
+  const afterPause = useEffectEvent(keepDraft);
   useEffect(() => {
     hasDraft.current ||= isTyped;
-    const timer = setTimeout(() => {
-      if (hasDraft.current && !isFinished.current)
-        writeDraft(preferences, opened, isTyped ? { opened, texts } : undefined);
-    }, DRAFT_PAUSE_MS);
+    const timer = setTimeout(afterPause, DRAFT_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [preferences, opened, texts, isTyped]);
+  }, [opened, texts, isTyped]);
 
   function setLyrics(lyrics: string) {
     setConverted(convertPaste(texts.lyrics, lyrics));
@@ -68,6 +71,8 @@ export function useSongEditor(song: Song | null) {
     files,
     setFiles,
     setLyrics,
+    /** Runs by itself at each pause in the typing. */
+    keepDraft,
     dirty: isTyped || Object.values(files).some((file) => file !== undefined),
     /** Offered when the last change pasted chords above words. */
     conversion:

@@ -1,6 +1,6 @@
 import { useClient } from '@downstage/client';
 import type { SongEditor } from '@downstage/client/songs';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useBeforeUnload, useBlocker, useLocation, useNavigate, type Location } from 'react-router';
 import { songEditorPath, songPath } from '../../paths';
 
@@ -15,7 +15,10 @@ export function useEditorExits(editor: SongEditor) {
   const sitting = sittingOf(location);
   const { dirty } = editor;
 
-  useBeforeUnload(useCallback((leaving) => dirty && leaving.preventDefault(), [dirty]));
+  useBeforeUnload((leaving) => {
+    editor.keepDraft();
+    if (dirty) leaving.preventDefault();
+  });
   const blocker = useBlocker(({ nextLocation }) => dirty && nextLocation.state?.sitting !== sitting);
   const ask = useEffectEvent(async () =>
     (await editor.mayLeave()) ? blocker.proceed?.() : blocker.reset?.(),
