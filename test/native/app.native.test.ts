@@ -74,6 +74,14 @@ describe('from a fresh install to a gig', () => {
     await screen.findByRole('button', { name: 'Perform' });
   });
 
+  test('a second tap on Back, while the screen slides away, leaves no further', async () => {
+    await tap(/River Road/, 'Edit');
+    await screen.findByLabelText('Title');
+    const back = screen.getAllByRole('button', { name: 'Back' }).at(-1);
+    await act(async () => [back, back].forEach((button) => fireEvent.press(button)));
+    await screen.findByRole('button', { name: 'Perform' });
+  });
+
   test('imports a chart, a spreadsheet and a PDF', async () => {
     willPick(
       { name: 'cafe.cho', content: Buffer.from('\ufeff{title: Café Lights}\n[Am]Late again', 'utf16le') },

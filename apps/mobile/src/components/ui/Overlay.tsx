@@ -1,8 +1,9 @@
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../../theme';
+import { OverlaidContext } from './Touchable';
 import { useModalGone } from './useModalGone';
 
 let lastClosing = Promise.resolve();
@@ -52,7 +53,10 @@ interface OverlayProps {
 export function Overlay({ visible, placement, onClose, onHidden, children }: OverlayProps) {
   const { width, height } = useWindowDimensions();
   const { shown, noteHidden } = useTurnOnScreen(visible);
+  const { backdrop } = usePalette();
+  const [hasArrived, setArrived] = useState(false);
   const whenGone = useModalGone(() => {
+    setArrived(false);
     noteHidden();
     onHidden?.();
   });
@@ -67,19 +71,28 @@ export function Overlay({ visible, placement, onClose, onHidden, children }: Ove
       backdropTransitionInTiming={220}
       // A backdrop that outlasts its content flickers.
       backdropTransitionOutTiming={1}
-      backdropColor={usePalette().backdrop}
+      customBackdrop={
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          // The second half of a double tap lands here, and must not close what the first half opened.
+          disabled={!hasArrived}
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor: backdrop }]}
+        />
+      }
       backdropOpacity={1}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
       useNativeDriver
-      onBackdropPress={onClose}
+      onModalShow={() => setArrived(true)}
       onBackButtonPress={onClose}
       {...whenGone}
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles[placement]} onAccessibilityEscape={onClose}>
-        {children}
+        <OverlaidContext value>{children}</OverlaidContext>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -87,6 +100,7 @@ export function Overlay({ visible, placement, onClose, onHidden, children }: Ove
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 });

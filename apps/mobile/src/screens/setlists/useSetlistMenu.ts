@@ -6,6 +6,7 @@ import { setlistAsText } from '@downstage/core/setlists';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
 import type { MenuAction } from '../../components/ui';
 import { useDevice } from '../../device/DeviceContext';
 
@@ -19,8 +20,14 @@ export function useSetlistMenu({ onCopied, onDeleted }: Outcomes) {
   const client = useClient();
   const { shareSheet } = useDevice();
   const { attempt } = client.notices;
+  const isCopying = useRef(false);
 
-  const copy = ({ id }: Setlist) => attempt(copySetlist(client, id).then(onCopied));
+  async function copy({ id }: Setlist) {
+    if (isCopying.current) return;
+    isCopying.current = true;
+    await attempt(copySetlist(client, id).then(onCopied));
+    isCopying.current = false;
+  }
 
   async function remove({ id }: Setlist) {
     if (await confirmAndDelete(client, 'setlists', [id])) onDeleted?.();

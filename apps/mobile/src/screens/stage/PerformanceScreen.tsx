@@ -25,6 +25,14 @@ function useOpenedStage(source: StageSource) {
   return stage;
 }
 
+/** A toast from the last screen would cover the title, with its Undo on a zoom corner. */
+function useClearedToasts() {
+  const { notices } = useClient();
+  useEffect(() => {
+    for (const { id, isError } of notices.store.getState().shown) if (!isError) notices.dismiss(id);
+  }, [notices]);
+}
+
 function NothingToPlay() {
   return (
     <>
@@ -38,6 +46,7 @@ function NothingToPlay() {
 
 export function PerformanceScreen({ route }: ScreenProps<'Performance'>) {
   const stage = useOpenedStage(route.params);
+  useClearedToasts();
   return (
     <AppearanceContext value="dark">
       {stage ? (
