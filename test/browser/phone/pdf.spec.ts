@@ -48,6 +48,10 @@ test('a PDF zooms from the corners, and the pedal reads down a page before turni
   await phone.pedal('ArrowRight');
   await expect(pdfPage(phone, 2)).toBeInViewport();
   await expect.poll(stage.offset).toBe(0);
+  await phone.finger.drag({ x: 250, y: 330 }, { x: 250, y: 230 });
+  await expect.poll(stage.offset).toBeGreaterThan(50);
+  await phone.finger.drag({ x: 400, y: 250 }, { x: 100, y: 250 });
+  await expect(pdfPage(phone, 3)).toBeInViewport();
 
   await phone.tap('Exit', 'Perform');
   await expect.poll(async () => (await widthOf(1)) / whole).toBeCloseTo(1.5, 1);

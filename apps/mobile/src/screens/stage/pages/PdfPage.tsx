@@ -19,10 +19,10 @@ interface PdfPageProps {
 export const PdfPage = memo(function PdfPage({ pageId, pdfId, zoom, reader }: PdfPageProps) {
   const stage = useStage();
   const page = useStageState((state) => pdfPageNumber(pdfPlaceOf(state, pageId)));
-  const hasPages = useStageState((state) => Boolean(pdfPlaceOf(state, pageId).count));
+  const showsMessage = useStageState((state) => pdfPlaceOf(state, pageId).count === 0);
   const isShown = useStageState((state) => shownPage(state).id === pageId);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const paper = zoomedPaper(frame, hasPages ? zoom : 1);
+  const paper = zoomedPaper(frame, showsMessage ? 1 : zoom);
   const down = useScroller();
   const across = useRef<ScrollView>(null);
 
@@ -41,22 +41,22 @@ export const PdfPage = memo(function PdfPage({ pageId, pdfId, zoom, reader }: Pd
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      <Animated.ScrollView
-        ref={down.ref}
-        testID="stage-scroll"
-        indicatorStyle="white"
-        scrollsToTop={false}
-        scrollEventThrottle={1}
-        scrollEnabled={paper.height > frame.height}
+      <ScrollView
+        ref={across}
+        horizontal
+        scrollEnabled={paper.width > frame.width}
+        // Centred, the first thing to leave the screen is the page's margins.
+        onContentSizeChange={(width) =>
+          across.current?.scrollTo({ x: (width - frame.width) / 2, animated: false })
+        }
       >
-        <ScrollView
-          ref={across}
-          horizontal
-          scrollEnabled={paper.width > frame.width}
-          // Centred, the first thing to leave the screen is the page's margins.
-          onContentSizeChange={(width) =>
-            across.current?.scrollTo({ x: (width - frame.width) / 2, animated: false })
-          }
+        <Animated.ScrollView
+          ref={down.ref}
+          testID="stage-scroll"
+          scrollsToTop={false}
+          alwaysBounceVertical={false}
+          scrollEventThrottle={1}
+          style={{ width: paper.width, height: frame.height }}
         >
           <View style={paper}>
             <PdfPages
@@ -65,8 +65,8 @@ export const PdfPage = memo(function PdfPage({ pageId, pdfId, zoom, reader }: Pd
               onPageCount={(count) => stage.notePdfPageCount(pageId, count)}
             />
           </View>
-        </ScrollView>
-      </Animated.ScrollView>
+        </Animated.ScrollView>
+      </ScrollView>
     </View>
   );
 });
