@@ -174,9 +174,11 @@ test('a sync changes neither the song on screen nor the running order, and a sig
       edit('Two', { deleted: true }),
     ],
   });
+  // No screen redraws beneath the stage, so only the saved settings show that the sync has ended.
+  const lastSyncAt = () => phone.page.evaluate(() => JSON.parse(localStorage.settings).lastSyncAt);
+  const syncedBefore = await lastSyncAt();
   await reconnect(200);
-  // The setlist's own screen, beneath the stage, shows that the changes have arrived.
-  await expect(phone.page.getByTestId('row-title').first()).toHaveText('Renamed');
+  await expect.poll(lastSyncAt).not.toBe(syncedBefore);
   await stage.expectAt('One');
   expect(await stage.linesInView('any')).toEqual(reading);
 
@@ -186,4 +188,6 @@ test('a sync changes neither the song on screen nor the running order, and a sig
   await stage.expectAt('Two');
   await phone.tap('Exit');
   await expect(phone.button('Sign in')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.page.getByTestId('row-title')).toHaveText(['Renamed', 'Break', 'Three']);
 });
