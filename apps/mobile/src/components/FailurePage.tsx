@@ -17,7 +17,7 @@ export function FailurePage({ title, detail, onRetry, onBack }: FailurePageProps
           isError
           icon={TriangleAlert}
           title={title}
-          message={`Nothing has been changed or deleted.\n${detail}`}
+          message={`Nothing has been changed or deleted.\n\nThe error was: ${detail}`}
         >
           <Button kind="solid" label="Try again" onPress={onRetry} />
           {onBack && <Button label="Back" onPress={onBack} />}

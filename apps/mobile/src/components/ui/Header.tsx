@@ -34,7 +34,7 @@ export function PushedHeader({ title, children }: HeaderProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.pushed}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.back]}>
         <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
       </View>
       {title !== '' && (
@@ -46,6 +46,9 @@ export function PushedHeader({ title, children }: HeaderProps) {
     </View>
   );
 }
+
+/** Two icons, or Save at the largest text size. */
+const ACTIONS_WIDTH = 100;
 
 const styles = StyleSheet.create({
   tab: {
@@ -61,10 +64,12 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 1,
     flexShrink: 0,
-    minWidth: TOUCH_TARGET * 2,
+    flexBasis: ACTIONS_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  // It balances the actions, and gives up that room before the title is cut short.
+  back: { flexShrink: 1e4, minWidth: TOUCH_TARGET },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -18,7 +18,11 @@ function Toast({ notice: { id, text, isError, action } }: { notice: Notice }) {
   return (
     <View style={styles.toast}>
       <View role={isError ? 'alert' : 'status'} style={styles.message}>
-        {isError && <Glyph icon={CircleAlert} size={18} tone="red" />}
+        {isError && (
+          <View>
+            <Glyph icon={CircleAlert} size={18} tone="red" />
+          </View>
+        )}
         <Label variant="label" style={styles.text}>
           {text}
         </Label>

@@ -15,33 +15,34 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
   return (
     <Page>
-      <PageScroll contentContainerStyle={styles.content}>
+      <PageScroll contentContainerStyle={[styles.column, styles.content]}>
         <View style={styles.pitch}>
-          <Logo size={60} />
-          <Label variant="page" role="heading" style={styles.name}>
-            Downstage
-          </Label>
+          <View style={styles.brand}>
+            <Logo size={48} />
+            <Label variant="page" role="heading" style={styles.name}>
+              Downstage
+            </Label>
+          </View>
           <Label tone="second">
             Your songs, chords and setlists, hands-free on stage. A free account backs them up and puts them
             on the website.
           </Label>
         </View>
         <SignInCard onSignedIn={enter} />
-        <Button label="Continue without an account" onPress={enter} />
       </PageScroll>
+      {/* Outside the scroll, so that a small phone does not suggest that an account is needed. */}
+      <View style={[styles.column, styles.footer]}>
+        <Button label="Continue without an account" onPress={enter} />
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: 460,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    paddingTop: GAPS.section,
-  },
+  column: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', paddingTop: GAPS.page, paddingBottom: GAPS.small },
+  footer: { paddingHorizontal: GAPS.page, paddingVertical: GAPS.medium },
+  brand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAPS.medium },
   pitch: { gap: GAPS.small },
-  name: { fontSize: PHONE_TEXT.poster, marginTop: GAPS.tight },
+  name: { fontSize: PHONE_TEXT.poster },
 });

@@ -52,13 +52,18 @@ export function SongDetailScreen({ navigation, route }: ScreenProps<'SongDetail'
       </PushedHeader>
       <PageScroll
         {...scrollProps}
+        contentContainerStyle={styles.body}
         onScroll={(event) => {
           scrollProps.onScroll(event);
           setHeroGone(event.nativeEvent.contentOffset.y > HERO_TILE);
         }}
       >
         <Hero tile={<KeyTile name={soundingKey(summary)} size={HERO_TILE} />} title={song.title}>
-          {!!song.artist && <Label tone="second">{song.artist}</Label>}
+          {!!song.artist && (
+            <Label tone="second" style={styles.artist}>
+              {song.artist}
+            </Label>
+          )}
           {details !== '' && (
             <Label variant="hint" tone="third" figures>
               {details}
@@ -102,6 +107,8 @@ export function SongDetailScreen({ navigation, route }: ScreenProps<'SongDetail'
 }
 
 const styles = StyleSheet.create({
+  body: { gap: GAPS.medium, paddingTop: 0 },
+  artist: { textAlign: 'left' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAPS.small },
   action: { flexGrow: 1 },
   player: { paddingHorizontal: GAPS.medium, paddingBottom: GAPS.medium },

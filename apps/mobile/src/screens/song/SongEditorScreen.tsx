@@ -7,9 +7,9 @@ import { HINTS } from '@downstage/core/wording';
 import { usePreventRemove } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { AttachmentRows } from '../../components/media/AttachmentRows';
-import { Button, Field, IconButton, Page, PageScroll, PushedHeader } from '../../components/ui';
+import { Button, Field, Page, PageScroll, PushedHeader } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { EditorDock } from './EditorDock';
 import { SongFields } from './SongFields';
@@ -52,11 +52,6 @@ function SongEditor({ song, navigation, route }: ScreenProps<'SongEditor'> & { s
   return (
     <Page>
       <PushedHeader title={song ? 'Edit song' : 'New song'}>
-        <IconButton
-          icon={Globe}
-          label="Search lyrics"
-          onPress={() => navigation.navigate('LyricsSearch', { songId, title, artist })}
-        />
         <Button kind="solid" label="Save" disabled={editor.busy} onPress={save} />
       </PushedHeader>
       <PageScroll
@@ -67,6 +62,13 @@ function SongEditor({ song, navigation, route }: ScreenProps<'SongEditor'> & { s
         }}
       >
         <SongFields editor={editor} />
+        <Button
+          kind="plain"
+          icon={Globe}
+          label="Search lyrics"
+          onPress={() => navigation.navigate('LyricsSearch', { songId, title, artist })}
+          style={styles.search}
+        />
         <View onLayout={({ nativeEvent }) => (lyricsTop.current = nativeEvent.layout.y)}>
           <Field
             multiline
@@ -93,3 +95,15 @@ export function SongEditorScreen(props: ScreenProps<'SongEditor'>) {
   const song = useSong(songId ?? '');
   return songId && !song ? <Page>{null}</Page> : <SongEditor {...props} song={song ?? null} />;
 }
+
+const styles = StyleSheet.create({
+  // It shares a line with the label of the lyrics.
+  search: {
+    zIndex: 1,
+    alignSelf: 'flex-end',
+    alignItems: 'flex-end',
+    marginTop: -GAPS.page,
+    marginBottom: -GAPS.page * 2,
+    marginRight: -GAPS.medium,
+  },
+});

@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   overview: { gap: GAPS.large, paddingHorizontal: GAPS.page, paddingBottom: GAPS.small },
   ready: { flexDirection: 'row', alignItems: 'center', gap: GAPS.tight },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAPS.small },
-  perform: { flexGrow: 1 },
+  perform: { flexGrow: 1, paddingHorizontal: GAPS.small },
   fill: { flex: 1 },
   fact: {
     minHeight: TOUCH_TARGET,
