@@ -57,6 +57,12 @@ async function cutOff({ lateRequests }, { line }) {
   }
 }
 
+/** The engine asks for the next page before it has stored this one, and the ledger must know if it did. */
+async function deliver({ line, client }, response) {
+  await line.answer(response);
+  await client.library.settled();
+}
+
 /** What can happen next, each to one device. */
 export const MOVES = {
   async create(world, device) {
@@ -91,7 +97,7 @@ export const MOVES = {
     if (!line.request()) return line.startRound(client.sync);
     const { response, news } = await server.handle(line.request());
     for (const [id, edits] of news) knowledge.learn(id, edits);
-    await line.answer(response);
+    await deliver({ line, client }, response);
   },
 
   async syncToTheEnd(world, device) {
@@ -122,7 +128,7 @@ export const MOVES = {
   async dieBeforeSavingAnswer(world, device) {
     if (!device.line.request()) return;
     device.sql.failWhen = (sql) => /^commit/i.test(sql);
-    await device.line.answer((await world.server.handle(device.line.request())).response);
+    await deliver(device, (await world.server.handle(device.line.request())).response);
     device.sql.failWhen = null;
     await MOVES.restart(world, device);
   },
