@@ -4,5 +4,5 @@ export * from './outline';
 export * from './readChart';
 export * from './shownText';
 export * from './splitSongs';
-export type { Chart, ChartHeader, ChartLine, LyricLine, Segment, Span } from './types';
-export { directionOf, groupWords, type ChartWord, type Direction } from './words';
+export type { Chart, ChartLine, LyricLine, Segment } from './types';
+export { directionOf, groupWords, type Direction } from './words';

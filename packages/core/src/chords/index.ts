@@ -18,6 +18,5 @@ export {
   transpositionLabel,
   type Transposition,
   type TranspositionChange,
-  type TranspositionChoice,
   type TranspositionOverride,
 } from './transposing';

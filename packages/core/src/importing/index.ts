@@ -1,5 +1,5 @@
 export type { PlannedFiles } from './catalogue';
-export { fileKindOf, IMPORT_CHOICES, IMPORT_EXTENSIONS, type FileKind } from './fileKinds';
+export { fileKindOf, IMPORT_CHOICES } from './fileKinds';
 export * from './job';
 export { onlyWhatIsLacking, planImport, type ImportPlan } from './plan';
 export * from './preview';
