@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import { mountHook } from '../../../../test/support/mountHook';
 import { createTestDevice } from '../../../../test/support/testClient';
 import { addRecord, changeRecords } from '../library';
-import { useBreakForm } from './forms';
-import { addSongs, editBreak, editSongItem, insertBreak, moveRow, removeRow } from './orderActions';
+import { useBreakForm, useNoteForm } from './forms';
+import { addSongs, saveItemForm, editSongItem, insertBreak, moveRow, removeRow } from './orderActions';
 import { copySetlist, createSetlist, saveSongLengths, saveTiming } from './setlistActions';
 
 const BREAK = { breakLabel: null, breakSec: null, setTargetSec: null };
@@ -81,7 +81,7 @@ test('saving the timing keeps what changed elsewhere while the form was open', a
   const opened = timingOf(setlist(), plan());
   const [interval] = opened.breaks;
   await changeRecords(client.library, 'setlists', [id], { gapSec: 20 });
-  await editBreak(client, id, interval.id, { setTargetSec: 1800 });
+  await saveItemForm(client, id, interval, { setTargetSec: 1800 });
 
   await saveTiming(client, id, opened, {
     ...opened,
@@ -106,8 +106,19 @@ test('a break’s form keeps a label that synced in while it was open', async ()
   const { client, id, itemIds, setlist } = await openGig();
   await insertBreak(client, id, itemIds[0], BREAK);
   const form = mountHook(client, () => useBreakForm(id, setlist().items[1], () => undefined));
-  await editBreak(client, id, setlist().items[1].id, { ...BREAK, breakLabel: 'Raffle' });
+  await saveItemForm(client, id, setlist().items[1], { ...BREAK, breakLabel: 'Raffle' });
   act(() => form.current.field('breakSec').onChangeText('15'));
   await act(() => form.current.submit());
   expect(setlist().items[1]).toMatchObject({ breakLabel: 'Raffle', breakSec: 900 });
+});
+
+test('a note that synced in while its form was open is kept when the form replaces it', async () => {
+  const { client, id, setlist } = await openGig();
+  const form = mountHook(client, () => useNoteForm(id, setlist().items[0], () => undefined));
+  await saveItemForm(client, id, setlist().items[0], { note: 'Drums start' });
+  expect(setlist().notes).toBe('');
+  act(() => form.current.field('note').onChangeText('Bass starts'));
+  await act(() => form.current.submit());
+  const [{ note, songTitle }] = setlist().items;
+  expect([note, setlist().notes]).toEqual(['Bass starts', `Conflict copy\n${songTitle} (Drums start)`]);
 });

@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { useClient } from '../context';
 import { saveFromEditor } from '../library';
 import { differences } from './differences';
-import { editBreak, editSongItem, insertBreak } from './orderActions';
+import { insertBreak, saveItemForm } from './orderActions';
 import { createSetlist, saveSongLengths, saveTiming } from './setlistActions';
 import { useSheetForm } from './useSheetForm';
 import type { PlannedSetlist } from './views';
@@ -99,17 +99,17 @@ export function useBreakForm(setlistId: string, item: BreakItem, onClose: () => 
   const [opened] = useState(item);
   return useSheetForm(
     breakForm(opened),
-    (values) => editBreak(client, setlistId, item.id, differences(opened, values)),
+    (values) => saveItemForm(client, setlistId, opened, differences(opened, values)),
     onClose,
   );
 }
 
 export function useNoteForm(setlistId: string, item: SongItem, onClose: () => void) {
   const client = useClient();
-  const [{ note: opened }] = useState(item);
+  const [opened] = useState(item);
   return useSheetForm(
     noteForm(item),
-    async ({ note }) => note === opened || editSongItem(client, setlistId, item.id, { note }),
+    (values) => saveItemForm(client, setlistId, opened, differences(opened, values)),
     onClose,
   );
 }

@@ -6,6 +6,7 @@ import {
   fitLabels,
   insertAfter,
   insertItems,
+  keepUnseenRemark,
   moveItem,
   newSongItem,
   orderProblem,
@@ -38,7 +39,7 @@ export function itemsFor({ store, newId }: Library, songIds: readonly string[]):
 }
 
 /** Edits the order as it stands inside one transaction. Resolves to its Undo, if anything changed. */
-async function editOrder(client: Client, setlistId: string, edit: OrderEdit) {
+async function editOrder(client: Client, setlistId: string, edit: OrderEdit, openedInForm?: SetlistItem) {
   const { library, notices } = client;
   let before: SetlistItem[] = [];
   const written = await library.commit({
@@ -48,7 +49,8 @@ async function editOrder(client: Client, setlistId: string, edit: OrderEdit) {
       if (!setlist) throw new Error(SETLIST_GONE);
       before = setlist.items;
       const items = checkedOrder(edit(before, library.store.getState().songs));
-      return { setlists: editedRecords(library, 'setlists', [setlist], () => ({ items })) };
+      const kept = openedInForm && keepUnseenRemark(setlist, items, openedInForm);
+      return { setlists: editedRecords(library, 'setlists', [setlist], () => ({ items, ...kept })) };
     },
   });
   const after = written.setlists?.[0]?.items;
@@ -87,13 +89,14 @@ export async function insertBreak(
   await editOrder(client, setlistId, (items, songs) => insertAfter(items, songs, [item], afterItemId));
 }
 
-export async function editBreak(
+/** Saves a form that was filled from `opened`. */
+export async function saveItemForm(
   client: Client,
   setlistId: string,
-  itemId: string,
-  values: Partial<BreakValues>,
+  opened: SetlistItem,
+  changes: Partial<SongItemValues> | Partial<BreakValues>,
 ) {
-  await editOrder(client, setlistId, (items, songs) => changeItem(items, songs, itemId, values));
+  await editOrder(client, setlistId, (items, songs) => changeItem(items, songs, opened.id, changes), opened);
 }
 
 /** Changes one place in one setlist. The library's song stays as it is. */

@@ -4,6 +4,6 @@ export * from './fieldSchemas';
 export { RECORD_KINDS } from './kinds';
 export { FILE_TOO_LARGE, LIMITS } from './limits';
 export { mergeRecords, sameVersion } from './merge';
-export { shownNotes, typedNotes } from './notes';
+export { notesWithCopy, shownNotes, typedNotes } from './notes';
 export type * from './types';
 export * from './formReading';

@@ -30,10 +30,13 @@ function linesLacking(loser: string, winner: string): string {
     .join('\n');
 }
 
-function orderAsText(items: SetlistItem[]): string {
+export const remarkOf = (item: SetlistItem) => (item.type === 'song' ? item.note : item.breakLabel);
+
+export function orderAsText(items: SetlistItem[]): string {
   return items
     .map((item) => {
-      const [name, remark] = item.type === 'song' ? [item.songTitle, item.note] : ['Break', item.breakLabel];
+      const name = item.type === 'song' ? item.songTitle : 'Break';
+      const remark = remarkOf(item);
       return remark ? `${name} (${remark})` : name;
     })
     .join('\n');

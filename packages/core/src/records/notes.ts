@@ -11,6 +11,10 @@ export function shownNotes({ notes, history }: CommonFields & { history: History
   return [notes, ...blocksOf(history.copies)].filter(Boolean).join(GAP);
 }
 
+/** The shown notes with one more conflict copy, for words that an edit is about to overwrite unseen. */
+export const notesWithCopy = (record: CommonFields & { history: History }, text: string) =>
+  [shownNotes(record), `${HEADING}\n${text}`].filter(Boolean).join(GAP);
+
 /** The inverse of `shownNotes`, also for notes that were shown before some of the copies were made. */
 export function typedNotes(shown: string, copies: ConflictCopy[]): string {
   return blocksOf(copies).reduceRight((text, block) => {

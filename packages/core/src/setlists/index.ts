@@ -21,3 +21,4 @@ export * from './plan';
 export * from './readiness';
 export * from './shareText';
 export type { SongsById } from './visibleOrder';
+export * from './remarks';
