@@ -15,6 +15,7 @@ function memoryFiles(fetch) {
     keep: async (file, path) => void contents.set(path, await file.read()),
     remove: async (path) => void contents.delete(path),
     list: async () => [...contents.keys()],
+    readStart: async (path, most) => contents.get(path).slice(0, most),
     uriOf: async (path) => `memory:${path}`,
     async upload({ url, headers, localPath, mimeType, signal }) {
       const body = new FormData();

@@ -201,3 +201,17 @@ test('a library copied into another account is not backed up until its files are
   expect(syncCardOn(phone).title).toBe('Backed up');
   expect(syncCardOn(await phone.restart()).title).toBe('Backed up');
 });
+
+test('a Wi-Fi login page is not kept as the file, which comes at the next try', async () => {
+  await syncInTurn(phone);
+  const tablet = await newDevice(server);
+  await tablet.signIn(email);
+  tablet.onNext('GET /files', answerWith(200, '<html>Accept the terms to go online</html>'));
+  await tablet.sync.syncNow();
+  await until(async () => (await trackOn(tablet, song)).problem);
+  expect(tablet.files.size).toBe(0);
+
+  await tablet.restart();
+  await syncInTurn(tablet);
+  expect((await trackOn(tablet, song)).bytes).toEqual((await trackOn(phone, song)).bytes);
+});

@@ -44,6 +44,7 @@ export interface FileStore {
   /** Does nothing when there is no such file. */
   remove: (localPath: string) => Promise<void>;
   list: () => Promise<string[]>;
+  readStart: (localPath: string, maxBytes: number) => Promise<Uint8Array>;
   /** An address that the audio player and the PDF view can open. */
   uriOf: (localPath: string) => Promise<string>;
   /** Posts the file as the multipart field `file`. Rejects only when no answer came. */

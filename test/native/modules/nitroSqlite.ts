@@ -1,4 +1,4 @@
-import { version } from 'nitro-core/package.json';
+import { version } from 'react-native-nitro-modules/package.json';
 
 /** Databases keep their contents when closed, as files do. */
 const files = new Map();

@@ -46,6 +46,8 @@ export function createFileStore(): FileStore {
 
     list: async () => (await database).getAllKeys('files'),
 
+    readStart: async (localPath, maxBytes) =>
+      new Uint8Array(await (await read(localPath)).slice(0, maxBytes).arrayBuffer()),
     async uriOf(localPath) {
       const blob = await read(localPath);
       const address = addresses.get(localPath) ?? URL.createObjectURL(blob);

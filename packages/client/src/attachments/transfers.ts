@@ -1,8 +1,8 @@
 import { uploadAnswerSchema } from '@downstage/core/api';
-import { MIME_TYPES } from '@downstage/core/attachments';
+import { HEAD_BYTES, kindOfFile, MIME_TYPES } from '@downstage/core/attachments';
 import type { Attachment } from '@downstage/core/records';
 import { requireSession } from '../account/session';
-import { authorization, hasStatus, request, ServerError, unlessStalled } from '../api';
+import { authorization, hasStatus, request, ServerError, unlessStalled, UnreachableError } from '../api';
 import { editedRecords } from '../library/editing';
 import type { Preferences, Transfer } from '../services';
 import type { Exchange } from '../sync/exchange';
@@ -58,13 +58,18 @@ export const upload: Move = async (exchange, attachment, report) => {
 };
 
 export const download: Move = async (exchange, attachment, report) => {
+  const { files } = exchange.services;
   const path = pathOf(attachment);
-  const { status } = await transfer(exchange, { path, attachment, report }, exchange.services.files.download);
+  const { status } = await transfer(exchange, { path, attachment, report }, files.download);
   if (status === 404) throw new Error(NOT_UPLOADED);
   if (status !== 200) throw new ServerError(status);
+
+  // A venue's Wi-Fi login page comes with a 200 too, and must not pass for the file.
+  const isGenuine = kindOfFile(await files.readStart(localPathOf(attachment), HEAD_BYTES)) !== null;
   const { attachments } = await exchange.library.settled();
-  if (attachments.has(attachment.id)) return;
-  await exchange.services.files.remove(localPathOf(attachment));
+  if (isGenuine && attachments.has(attachment.id)) return;
+  await files.remove(localPathOf(attachment));
+  if (!isGenuine) throw new UnreachableError('Something else answered');
   throw new Error('The library was removed while this file was on its way.');
 };
 

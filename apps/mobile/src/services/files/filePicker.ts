@@ -1,7 +1,6 @@
 import type { PickedFile } from '@downstage/client';
 import { isTooLarge } from '@downstage/core/importing';
-import { read, stat } from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
+import { stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
@@ -13,6 +12,7 @@ import { Platform } from 'react-native';
 import type { FilePicker } from '../../device/types';
 import { hasErrorCode } from '../nativeErrors';
 import { pathOfUri } from './paths';
+import { readBytes } from './readBytes';
 
 const FILE_TYPES = {
   // Android's providers disagree on an MP3's type.
@@ -69,9 +69,5 @@ const fileAt = (uri: string, name: string, sizeBytes: number): PickedFile => ({
   uri,
   name,
   sizeBytes,
-  async read(maxBytes = sizeBytes) {
-    const length = Math.min(maxBytes, sizeBytes);
-    // To iOS a length of 0 means the whole file.
-    return length === 0 ? new Uint8Array() : fromBase64(await read(pathOfUri(uri), length, 0, 'base64'));
-  },
+  read: (maxBytes = sizeBytes) => readBytes(pathOfUri(uri), Math.min(maxBytes, sizeBytes)),
 });

@@ -85,6 +85,8 @@ describe('downloading', () => {
     serve('0123456789');
     expect(await fileStore.download(transfer)).toEqual({ status: 200 });
     expect(await contentOf('a.mp3')).toBe('0123456789');
+    expect(Buffer.from(await fileStore.readStart('a.mp3', 3)).toString()).toBe('012');
+    expect(await fileStore.readStart('a.mp3', 1024)).toHaveLength(10);
     expect(transfer.onProgress).toHaveBeenCalledWith(10);
     expect(fileSystem.downloadFile.mock.lastCall[0]).toMatchObject({
       fromUrl: transfer.url,

@@ -6,10 +6,12 @@ import {
   mkdir,
   moveFile,
   readdir,
+  stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { downloadTo } from './download';
 import { pathOfUri, uriOfPath } from './paths';
+import { readBytes } from './readBytes';
 import { uploadFrom } from './upload';
 
 const FOLDER = `${DocumentDirectoryPath}/attachments`;
@@ -55,6 +57,10 @@ export const fileStore: FileStore = {
     }),
   remove: (localPath) => removeIfPresent(pathOf(localPath)),
   list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
+  async readStart(localPath, maxBytes) {
+    const path = pathOf(localPath);
+    return readBytes(path, Math.min(maxBytes, (await stat(path)).size));
+  },
   uriOf: async (localPath) => uriOfPath(pathOf(localPath)),
   upload: (transfer) => uploadFrom(pathOf(transfer.localPath), transfer),
   download: (transfer) =>
