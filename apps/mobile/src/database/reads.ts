@@ -41,8 +41,13 @@ export async function readSearchEntries(sql: SqlDriver): Promise<SearchEntry[]> 
   return entries;
 }
 
+/** In the order of storing, so that each batch of a push rewrites only a few pages. */
 export const readPendingIds = (sql: SqlDriver, kind: RecordKind) =>
-  jsonList<string>(sql, `SELECT json_quote(id) AS record FROM ${kind} WHERE sync_state = 'pending'`);
+  jsonList<string>(
+    sql,
+    `SELECT json_quote(id) AS record FROM ${kind} INDEXED BY ${kind}_pending
+     WHERE sync_state = 'pending' ORDER BY rowid`,
+  );
 
 export async function readLink(sql: SqlDriver): Promise<AccountLink | null> {
   const [link = null] = await jsonList<AccountLink | null>(sql, 'SELECT record FROM account_link');

@@ -7,8 +7,8 @@ import type { Stored } from '../storage';
 import { absorb, countIn, idsOf } from './absorb';
 import { SMALL_BATCH, type Exchange, type Pace } from './exchange';
 
-const LARGEST_BATCH = 128;
-const BATCH_CHARACTERS = 400_000;
+const LARGEST_BATCH = 256;
+const BATCH_CHARACTERS = 800_000;
 /** While the server stores one batch, the device stores the answer to another. */
 const LANES = 2;
 
