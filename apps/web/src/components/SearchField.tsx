@@ -1,3 +1,4 @@
+import { useSearchWarmUp } from '@downstage/client/songs';
 import { Search } from 'lucide-react';
 import type { ComponentProps } from 'react';
 
@@ -7,6 +8,7 @@ interface SearchFieldProps extends ComponentProps<'input'> {
 }
 
 export function SearchField({ label, onChangeText, children, ...input }: SearchFieldProps) {
+  const warmUp = useSearchWarmUp();
   return (
     <label className="search-field">
       <Search />
@@ -16,6 +18,7 @@ export function SearchField({ label, onChangeText, children, ...input }: SearchF
         placeholder={label}
         autoComplete="off"
         spellCheck={false}
+        onFocus={warmUp}
         onChange={(event) => onChangeText(event.target.value)}
         {...input}
       />

@@ -55,17 +55,27 @@ export function useSongSearch(typed: string, sort: SongSort = 'title', descendin
     () => (query ? matchNames(sorted, query) : sorted.map(({ id }) => id)),
     [sorted, query],
   );
+  const listed = useMemo(() => new Set(query ? named : []), [named, query]);
   const hits = useLyricHits(query);
+  const hitsInOrder = useMemo(
+    () => (hits.ids.size === 0 ? [] : sorted.map(({ id }) => id).filter((id) => hits.ids.has(id))),
+    [sorted, hits],
+  );
 
   return useMemo(() => {
     const lyricQueryFor = (index: number) => (index < named.length ? null : hits.query);
     if (query === '') return { ids: named, lyricQueryFor, settled: true };
     // While a word is being typed, the last answer stands in for the next, so that rows do not blink.
     const isRelated = query.startsWith(hits.query) || hits.query.startsWith(query);
-    const listed = new Set(named);
-    const sung = isRelated ? sorted.filter(({ id }) => hits.ids.has(id) && !listed.has(id)) : [];
-    return { ids: named.concat(sung.map(({ id }) => id)), lyricQueryFor, settled: hits.query === query };
-  }, [sorted, named, hits, query]);
+    const sung = isRelated ? hitsInOrder.filter((id) => !listed.has(id)) : [];
+    return { ids: named.concat(sung), lyricQueryFor, settled: hits.query === query };
+  }, [named, listed, hits, hitsInOrder, query]);
+}
+
+/** For a search field's focus: the lyrics are then in memory by the first keystroke, which reports any failure. */
+export function useSearchWarmUp() {
+  const { library } = useClient();
+  return () => void library.songsContaining('').catch(() => undefined);
 }
 
 export function useMatchingLine(songId: string, query: string): string | null {

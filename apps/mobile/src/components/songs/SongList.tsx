@@ -33,7 +33,10 @@ export function SongList({ search, resetKey, renderSong }: SongListProps) {
   const list = useRef<FlatList<string>>(null);
   const rowHeight = useSongRowHeight();
   const rowsOnScreen = Math.ceil((useWindowDimensions().height - LEAST_AROUND_LIST) / rowHeight);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  const isScrolled = useRef(false);
+  useEffect(() => {
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
 
   // After a keystroke the first screenful is drawn at once, and the rows below it a moment later.
   const trailing = useDeferredValue(search);
@@ -55,6 +58,7 @@ export function SongList({ search, resetKey, renderSong }: SongListProps) {
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialNumToRender={rowsOnScreen}
       windowSize={3}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={search.settled ? NoMatches : null}
       contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { useSearchWarmUp } from '@downstage/client/songs';
 import { CORNERS, GAPS, PHONE_TEXT, TOUCH_TARGET } from '@downstage/core/design';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 export function SearchField({ value, onChangeText, autoFocus }: SearchFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const warmUp = useSearchWarmUp();
   return (
     <View style={styles.box}>
       <Glyph icon={Search} size={18} tone="third" />
@@ -32,6 +34,7 @@ export function SearchField({ value, onChangeText, autoFocus }: SearchFieldProps
         disableFullscreenUI
         enterKeyHint="search"
         value={value}
+        onFocus={warmUp}
         onChangeText={onChangeText}
         style={styles.input}
       />
