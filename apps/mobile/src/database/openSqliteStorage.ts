@@ -1,6 +1,5 @@
 import { createQueue } from '@downstage/client/pacing';
-import { asWritten, createLyricSearch, type LibraryStorage } from '@downstage/client/storage';
-import { byId } from '@downstage/core/records';
+import { asWritten, createLyricSearch, readFound, type LibraryStorage } from '@downstage/client/storage';
 import type { SqlDriver } from './driver';
 import { migrate } from './migrations';
 import { readAll, readLink, readPendingIds, readRecords, readSearchEntries, readSummaries } from './reads';
@@ -42,11 +41,7 @@ export async function openSqliteStorage(sql: SqlDriver): Promise<LibraryStorage>
       })),
     async transact({ read = {}, decide, onProgress }) {
       const { writes, indexed } = await atomically(async () => {
-        const found = {
-          songs: byId(await readRecords(sql, 'songs', read.songs)),
-          setlists: byId(await readRecords(sql, 'setlists', read.setlists)),
-          attachments: byId(await readRecords(sql, 'attachments', read.attachments)),
-        };
+        const found = await readFound(read, (kind, ids) => readRecords(sql, kind, ids));
         return write(sql, decide(found, await readLink(sql)), onProgress);
       });
       search.noteChanged(indexed);

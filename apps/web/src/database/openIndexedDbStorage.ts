@@ -1,6 +1,7 @@
 import {
   asWritten,
   createLyricSearch,
+  readFound,
   type IndexedSong,
   type LibraryStorage,
   type RecordIds,
@@ -8,7 +9,7 @@ import {
   type StoredSummary,
 } from '@downstage/client/storage';
 import { byTitle } from '@downstage/core/library';
-import { byId, RECORD_KINDS } from '@downstage/core/records';
+import { RECORD_KINDS } from '@downstage/core/records';
 import { openMigrated } from './migrations';
 import { readLink, readPendingIds, readRecords, readSummaries } from './reads';
 import type { LooseKind } from './schema';
@@ -49,11 +50,7 @@ export async function openIndexedDbStorage(name = 'downstage-library'): Promise<
     link: async () => readLink(reading()),
     async transact({ read = {}, decide, onProgress }) {
       const { writes, indexed } = await atomically(database, async (writing) => {
-        const found = {
-          songs: byId(await readRecords(writing, 'songs', read.songs)),
-          setlists: byId(await readRecords(writing, 'setlists', read.setlists)),
-          attachments: byId(await readRecords(writing, 'attachments', read.attachments)),
-        };
+        const found = await readFound(read, (kind, ids) => readRecords(writing, kind, ids));
         return write(writing, decide(found, await readLink(writing)), onProgress);
       });
       const ids = RECORD_KINDS.map((kind) => [kind, writes[kind]?.map(({ id }) => id) ?? []]);

@@ -78,7 +78,9 @@ export function useSearchWarmUp() {
   return () => void library.songsContaining('').catch(() => undefined);
 }
 
-export function useMatchingLine(songId: string, query: string): string | null {
+/** The line that a search found, in quotes, or an ellipsis until it is known. */
+export function useMatchingLine(songId: string, query: string) {
   const lyrics = useSong(songId)?.lyrics;
-  return useMemo(() => (lyrics ? matchingLine(lyrics, query) : null), [lyrics, query]);
+  const line = useMemo(() => (lyrics ? matchingLine(lyrics, query) : null), [lyrics, query]);
+  return { text: line ? `“${line}”` : '…', busy: line === null };
 }

@@ -5,6 +5,7 @@ export { onlyWhatIsLacking, planImport, type ImportPlan } from './plan';
 export * from './preview';
 export {
   columnChoices,
+  columnsLabel,
   mapColumn,
   unusedColumnsNote,
   type ColumnChoice,

@@ -16,10 +16,10 @@ export const useSongRowHeight = () =>
   Math.max(64, Math.round(24 + 40 * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)));
 
 function MatchingLine({ songId, query }: { songId: string; query: string }) {
-  const line = useMatchingLine(songId, query);
+  const { text, busy } = useMatchingLine(songId, query);
   return (
-    <Label variant="small" tone="green" numberOfLines={1} aria-busy={line === null}>
-      {line ? `“${line}”` : '…'}
+    <Label variant="small" tone="green" numberOfLines={1} aria-busy={busy}>
+      {text}
     </Label>
   );
 }

@@ -1,6 +1,6 @@
 import { useImport, useImporter } from '@downstage/client/importing';
 import { GAPS } from '@downstage/core/design';
-import { fillInOffer, jobSummary, selectionLabel } from '@downstage/core/importing';
+import { columnsLabel, fillInOffer, jobSummary, selectionLabel } from '@downstage/core/importing';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { StyleSheet, View } from 'react-native';
 import { Group, Label, Row, Toggle } from '../../components/ui';
@@ -34,7 +34,7 @@ export function PreviewHeader(filter: CountFilter) {
             <ColumnsCard
               key={index}
               source={source}
-              label={sources.length > 1 ? `Columns of ${source.name}` : 'Columns'}
+              label={columnsLabel(source.name, sources.length)}
               onChange={(mapping) => importer.remap(index, mapping)}
             />
           ),

@@ -1,5 +1,5 @@
 import { useConfirmLabel, useImport, useImporter } from '@downstage/client/importing';
-import { fillInOffer, jobSummary, selectionLabel } from '@downstage/core/importing';
+import { columnsLabel, fillInOffer, jobSummary, selectionLabel } from '@downstage/core/importing';
 import { FileX } from 'lucide-react';
 import { Navigate } from 'react-router';
 import { Banner, Button, Loading, PageHeader, StateCard, Switch } from '../../components/ui';
@@ -43,7 +43,7 @@ export function ImportPreview() {
                 <ColumnsCard
                   key={index}
                   source={source}
-                  label={sources.length > 1 ? `Columns of ${source.name}` : 'Columns'}
+                  label={columnsLabel(source.name, sources.length)}
                   disabled={activity === 'saving'}
                   onChange={(mapping) => importer.remap(index, mapping)}
                 />

@@ -93,3 +93,7 @@ export function unusedColumnsNote(choices: ColumnChoice[], { columns }: ColumnMa
   );
   return unused.length > 0 ? `Not imported: ${unused.map(({ label }) => label).join(', ')}` : null;
 }
+
+/** A mapping's heading names its file only when the import has several. */
+export const columnsLabel = (fileName: string, fileCount: number) =>
+  fileCount > 1 ? `Columns of ${fileName}` : 'Columns';

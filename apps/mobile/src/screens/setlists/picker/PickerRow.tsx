@@ -21,7 +21,7 @@ interface PickerRowProps {
 }
 
 function SungLine({ songId, query }: { songId: string; query: string }) {
-  return `“${useMatchingLine(songId, query) ?? '…'}”`;
+  return useMatchingLine(songId, query).text;
 }
 
 export const PickerRow = memo(function PickerRow(props: PickerRowProps) {
